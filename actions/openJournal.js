@@ -1,0 +1,45 @@
+import { createStore } from "zustand/vanilla";
+import { openDatabase } from "../storage/database";
+import { createLiveQueries } from "../storage/liveQueries";
+import { openSettings } from "../storage/settings";
+
+const MINUTE = 60_000;
+
+/**
+ * Opens what every action takes as its first argument. A follower is `(journal) => stop`, and
+ * reacts to changes for as long as the journal is open.
+ */
+export async function openJournal(ports, followers = []) {
+  const settings = await openSettings(ports);
+  const database = await openDatabase(ports);
+  const journal = {
+    ports,
+    database,
+    settings,
+    queries: createLiveQueries(database),
+    /** A store of today's date. */
+    today: createStore(() => ports.clock.today()),
+    async close() {
+      await Promise.all(stops.splice(0).map((stop) => stop()));
+      await Promise.all([settings.close(), database.close()]);
+    },
+  };
+  const stops = [followToday, ...followers].map((follow) => follow(journal));
+  return journal;
+}
+
+/** Midnight falls on a whole minute in every zone, so looking each minute also catches travel. */
+function followToday({ ports: { clock, lifecycle }, today }) {
+  let timer;
+  function look() {
+    clearTimeout(timer);
+    today.setState(clock.today(), true);
+    timer = setTimeout(look, MINUTE - (clock.now().getTime() % MINUTE));
+  }
+  look();
+  const unsubscribe = lifecycle.subscribe(look);
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}

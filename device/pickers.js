@@ -1,0 +1,40 @@
+// The system's own pickers, drawn in place: a native dialog would show above the lock screen.
+import { DateTimePicker } from "@expo/ui/community/datetime-picker";
+import dayjs from "dayjs";
+import { Platform } from "react-native";
+import { locale } from "./locale";
+
+const noonOf = (date) => dayjs(`${date}T12:00`).toDate();
+
+/** `value`, `earliest` and `latest` are dates. */
+export function DatePicker({ value, earliest, latest, theme, onChange }) {
+  return (
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      presentation="inline"
+      value={noonOf(value)}
+      minimumDate={dayjs(earliest).startOf("day").toDate()}
+      maximumDate={dayjs(latest).endOf("day").toDate()}
+      themeVariant={theme.scheme}
+      accentColor={theme.colors.systemAccent}
+      onValueChange={(_, picked) => onChange(dayjs(picked).format("YYYY-MM-DD"))}
+    />
+  );
+}
+
+/** `value` is "HH:mm". */
+export function TimePicker({ value, theme, onChange }) {
+  return (
+    <DateTimePicker
+      mode="time"
+      display={Platform.OS === "ios" ? "spinner" : "default"}
+      presentation="inline"
+      value={dayjs(`2025-01-15T${value}`).toDate()}
+      is24Hour={locale.read().uses24HourClock ?? undefined}
+      themeVariant={theme.scheme}
+      accentColor={theme.colors.systemAccent}
+      onValueChange={(_, picked) => onChange(dayjs(picked).format("HH:mm"))}
+    />
+  );
+}

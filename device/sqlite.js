@@ -1,0 +1,16 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+const DATABASE_NAME = "dayhue.db";
+
+export const sqlite = {
+  async open() {
+    const database = await openDatabaseAsync(DATABASE_NAME);
+    return {
+      exec: (sql) => database.execAsync(sql),
+      /** Resolves to `{ changes }`. */
+      run: (sql, params = []) => database.runAsync(sql, params),
+      all: (sql, params = []) => database.getAllAsync(sql, params),
+      close: () => database.closeAsync(),
+    };
+  },
+};

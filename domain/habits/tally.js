@@ -1,0 +1,35 @@
+import { percentOf } from "../figures";
+import { ALL_TIME } from "../periods";
+import { DONE, EXTRA, MISSED, OPEN, stateOn } from "./states";
+
+/**
+ * Pools the habits' days in a range. `due` is done plus missed, so today counts once it is done:
+ * 3 done and 1 missed is 75%. With no due days, `consistency` is null.
+ */
+export function tallyOf(histories, range = ALL_TIME, includesDay) {
+  let done = 0;
+  let missed = 0;
+  let extra = 0;
+  for (const { from, states } of histories) {
+    const last = Math.min(range.to - from, states.length - 1);
+    for (let i = Math.max(range.from - from, 0); i <= last; i++) {
+      if (includesDay && !includesDay(from + i)) continue;
+      if (states[i] === DONE) done++;
+      else if (states[i] === MISSED) missed++;
+      else if (states[i] === EXTRA) extra++;
+    }
+  }
+  return { done, due: done + missed, extra, consistency: percentOf(done, done + missed) };
+}
+
+/** One day across habits, as in "2 of 3 done". An extra joins both numbers; an open one, `total`. */
+export function progressOn(histories, day) {
+  let completed = 0;
+  let total = 0;
+  for (const history of histories) {
+    const state = stateOn(history, day);
+    if (state === DONE || state === EXTRA) completed++;
+    if (state === DONE || state === EXTRA || state === MISSED || state === OPEN) total++;
+  }
+  return { completed, total };
+}

@@ -1,0 +1,11 @@
+/** An error whose message is written for the person, and says what to change. */
+export class Refusal extends Error {
+  name = "Refusal";
+}
+
+/** The value as the zod schema reads it, or a refusal with the first thing wrong. */
+export function accept(schema, value) {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new Refusal(result.error.issues[0].message);
+  return result.data;
+}

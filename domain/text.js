@@ -1,0 +1,33 @@
+/** In code points, so an emoji counts once. */
+export const lengthOf = (text) => [...text].length;
+
+/** A name as it is stored: one line, trimmed, in one Unicode spelling. */
+export const tidyName = (name) =>
+  name
+    .normalize("NFC")
+    .replace(/[\s\x00-\x1f]+/g, " ")
+    .trim();
+
+/** The same for names that differ only in case. Going through capitals joins ß with ss. */
+export const foldCase = (text) =>
+  text.toLowerCase().toUpperCase().toLowerCase().replaceAll("ς", "σ").normalize("NFC");
+
+const ACCENTS = /[\u0300-\u036f]/g;
+// Letters whose stroke is no separate accent, and the quotes that phone keyboards curl.
+const PLAIN_FORMS = { ø: "o", ł: "l", đ: "d", ħ: "h", "‘": "'", "’": "'", "“": '"', "”": '"' };
+const ORNATE_FORMS = new RegExp(`[${Object.keys(PLAIN_FORMS).join("")}]`, "g");
+
+/** The same for texts that differ only in case or accents: "Café" becomes "cafe". */
+export const foldForSearch = (text) =>
+  foldCase(text)
+    .normalize("NFD")
+    .replace(ACCENTS, "")
+    .normalize("NFC")
+    .replace(ORNATE_FORMS, (letter) => PLAIN_FORMS[letter])
+    .replace(/\s/g, " ");
+
+/** "1 day", "1,200 days", "2 entries". */
+export const counted = (count, one, many = `${one}s`) =>
+  `${withThousands(count)} ${count === 1 ? one : many}`;
+
+export const withThousands = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ",");
