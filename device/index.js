@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Image } from "expo-image";
+import { backButton } from "./backButton";
 import { clock } from "./clock";
 import { crypto } from "./crypto";
 import { files } from "./files";
@@ -14,6 +15,7 @@ import { systemSettings } from "./systemSettings";
 
 /** A phone's ports. An entry adds `notifier` and `photoStore`. Capitalised ones are components. */
 export const devicePorts = {
+  backButton,
   clock,
   crypto,
   DatePicker,

@@ -1,0 +1,19 @@
+import { useOverlays } from "../../context/overlays";
+import { Dialog } from "../ui";
+
+/** Draws the question that `confirm` asks. */
+export function QuestionHost() {
+  const question = useOverlays((overlays) => overlays.question);
+  if (!question) return null;
+
+  const { title, message, action, dismissal, danger, answer } = question;
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      dismissal={dismissal}
+      action={{ title: action, kind: danger ? "danger" : "main", onPress: () => answer(true) }}
+      onClose={() => answer(false)}
+    />
+  );
+}

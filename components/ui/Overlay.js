@@ -1,0 +1,44 @@
+import { Portal } from "@gorhom/portal";
+import { useEffect, useEffectEvent, useId } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { usePorts } from "../../context/journal";
+import { stackOverlay, useOverlays } from "../../context/overlays";
+
+/**
+ * Draws above every screen while it is mounted, but inside the tree and so under the lock.
+ * Props reach the children a render late, so a text box must keep its value in a child's state.
+ */
+export function Overlay({ label, role = "dialog", onClose, children }) {
+  const id = useId();
+  const { backButton } = usePorts();
+  const isCovered = useOverlays(({ stack }) => stack.includes(id) && stack.at(-1) !== id);
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return stackOverlay(id);
+  }, [id]);
+  useEffect(() => backButton.take(() => close()), [backButton]);
+
+  return (
+    <Portal>
+      <View
+        role={role}
+        aria-label={label}
+        aria-modal
+        {...outOfReach(isCovered)}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+/** Props that keep a screen reader and a keyboard out of what lies under an overlay. */
+export const outOfReach = (isCovered) => ({
+  "aria-hidden": isCovered,
+  inert: isCovered,
+  collapsable: false,
+});

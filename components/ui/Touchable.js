@@ -1,0 +1,20 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** Anything that can be pressed. Its spoken name is `label`, or else the words inside it. */
+export function Touchable({ label, role = "button", disabled, onPress, style, ...rest }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.35 },
+});

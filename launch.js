@@ -1,0 +1,37 @@
+import { registerRootComponent } from "expo";
+import { loadAsync } from "expo-font";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { Fragment } from "react";
+import { openJournal } from "./actions/openJournal";
+import { JournalStoreContext, createJournalStore } from "./context/journal";
+import { FONT_FILES } from "./design";
+
+/** What reacts to changes for as long as the journal is open. */
+const FOLLOWERS = [];
+
+/**
+ * Starts Dayhue on `ports`, which are all that touches the device. `Frame` wraps the app.
+ * Returns the store of the open journal.
+ */
+export function launch(ports, Frame = Fragment) {
+  preventAutoHideAsync();
+
+  const journalStore = createJournalStore(async () => {
+    const opening = openJournal(ports, FOLLOWERS);
+    // The journal is worth opening even in the system's font.
+    await Promise.allSettled([opening, loadAsync(FONT_FILES)]);
+    return opening;
+  });
+
+  registerRootComponent(function Dayhue() {
+    return (
+      <JournalStoreContext value={journalStore}>
+        <Frame>
+          <ExpoRoot context={require.context("./app")} />
+        </Frame>
+      </JournalStoreContext>
+    );
+  });
+  return journalStore;
+}
