@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { createDateFormats } from "../domain/dateFormats";
 import { openDatabase } from "../storage/database";
 import { createLiveQueries } from "../storage/liveQueries";
 import { openSettings } from "../storage/settings";
@@ -17,6 +18,7 @@ export async function openJournal(ports, followers = []) {
     database,
     settings,
     queries: createLiveQueries(database),
+    formats: createDateFormats(ports.locale.read()),
     /** A store of today's date. */
     today: createStore(() => ports.clock.today()),
     async close() {

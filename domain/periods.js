@@ -48,3 +48,9 @@ export const overlapOf = (a, b) => ({ from: Math.max(a.from, b.from), to: Math.m
 
 /** The seven weekday numbers in the order that a week shows them. */
 export const weekdaysFrom = (weekStart) => [0, 1, 2, 3, 4, 5, 6].map((i) => (weekStart + i) % 7);
+
+/** The day itself if the range holds it, and otherwise the range's nearer end. */
+export const nearestIn = ({ from, to }, day) => Math.min(to, Math.max(from, day));
+
+/** A day of the period before (-1) or after (1) this one. */
+export const dayBeside = ({ from, to }, step) => (step < 0 ? from - 1 : to + 1);

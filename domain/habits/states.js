@@ -28,6 +28,17 @@ export function historyOf({ habit, log }, { today, weekStart }) {
   return { habit, log, from, states: walk({ habit, log }, range, toDay(today), weekStart) };
 }
 
+const kept = new WeakMap();
+
+/** As `historyOf`, but worked out only once for a `{ habit, log }` that has not been replaced. */
+export function keptHistoryOf(logged, { today, weekStart }) {
+  const last = kept.get(logged);
+  if (last?.today === today && last.weekStart === weekStart) return last.history;
+  const history = historyOf(logged, { today, weekStart });
+  kept.set(logged, { today, weekStart, history });
+  return history;
+}
+
 export const stateOn = ({ from, states }, day) => states[day - from] ?? OFF;
 
 /** Whether the habit is waiting to be done on that day, if nothing more is ticked before then. */

@@ -1,0 +1,1 @@
+export { JournalTabs as default } from "../../../components/shell";

@@ -1,0 +1,1 @@
+export { DailiesPage as default } from "../../../components/dailies";

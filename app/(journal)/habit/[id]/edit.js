@@ -1,0 +1,1 @@
+export { EditHabitPage as default } from "../../../../components/habitForm";

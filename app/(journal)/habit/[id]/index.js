@@ -1,0 +1,1 @@
+export { HabitPage as default } from "../../../../components/habitDetail";

@@ -1,0 +1,1 @@
+export { NewHabitPage as default } from "../../../components/habitForm";

@@ -1,0 +1,1 @@
+export { ArchivedHabitsPage as default } from "../../../components/dailies";

@@ -1,0 +1,1 @@
+export { HabitOrderPage as default } from "../../../components/dailies";

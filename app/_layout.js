@@ -1,0 +1,5 @@
+import { AppShell, ScreenFailure } from "../components/shell";
+
+export const unstable_settings = { screenErrorBoundary: ScreenFailure };
+
+export default AppShell;

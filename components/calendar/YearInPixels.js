@@ -1,0 +1,71 @@
+import { useCallback, useMemo, useState } from "react";
+import { moodOf, spokenRating } from "../../constants/moods";
+import { usePageWidths } from "../../context/appearance";
+import { useDateFormats, useToday } from "../../context/journal";
+import { partsOf, toDate, toDay } from "../../domain/days";
+import { nearestIn, periodsIn } from "../../domain/periods";
+import { counted } from "../../domain/text";
+import { openDay } from "../../hooks/navigation";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { ratingsQuery } from "../../storage/entries";
+import { AxisLabel, DayCells, DayReadout } from "../charts";
+import { MoodLegend } from "../mood";
+
+const NUMBERED_DAYS = [1, 5, 10, 15, 20, 25, 30];
+const [LEFT, TOP, ROW] = [22, 18, 14.5];
+
+/** A column a month and a row a day: grey where unrated, and nothing where there is no such date. */
+export function YearInPixels({ year }) {
+  const formats = useDateFormats();
+  const today = toDay(useToday());
+  const { columnWidth } = usePageWidths();
+  const ratings = useLiveQuery(ratingsQuery(year));
+  const [touchedDay, setTouchedDay] = useState(null);
+  const pointedDay = nearestIn(year, touchedDay ?? today);
+
+  const { from, to } = year;
+  const months = useMemo(
+    () => periodsIn("month", { from, to }).map((month) => ({ ...month, firstRow: 0 })),
+    [from, to],
+  );
+  const frame = useMemo(
+    () => ({ left: LEFT, top: TOP, stepX: (columnWidth - LEFT) / 12, stepY: ROW, rows: 31 }),
+    [columnWidth],
+  );
+  const colorOf = useCallback(
+    (day) => (ratings?.has(day) ? moodOf(ratings.get(day)).color : null),
+    [ratings],
+  );
+
+  return (
+    <>
+      <DayReadout
+        day={pointedDay}
+        range={year}
+        detail={spokenRating(ratings?.get(pointedDay))}
+        onPoint={setTouchedDay}
+      />
+      <DayCells
+        label={`Year in Pixels, ${partsOf(from).year}${ratings ? `: ${counted(ratings.size, "day")} rated` : ""}`}
+        columns={months}
+        frame={frame}
+        colorOf={colorOf}
+        pointedDay={pointedDay}
+        onPoint={setTouchedDay}
+        onTap={(day) => openDay(toDate(day))}
+      >
+        {months.map((month, index) => (
+          <AxisLabel key={index} x={LEFT + (index + 0.45) * frame.stepX} y={11}>
+            {formats.monthInitial(month.from)}
+          </AxisLabel>
+        ))}
+        {NUMBERED_DAYS.map((number) => (
+          <AxisLabel key={number} x={LEFT - 7} y={TOP + number * ROW - 5} anchor="end">
+            {number}
+          </AxisLabel>
+        ))}
+      </DayCells>
+      <MoodLegend />
+    </>
+  );
+}

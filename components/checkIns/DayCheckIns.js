@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { toDay } from "../../domain/days";
+import { isListedOn } from "../../domain/habits/day";
+import { countOn } from "../../domain/habits/log";
+import { progressOn } from "../../domain/habits/tally";
+import { useHabitHistories } from "../../hooks/useHabitHistories";
+import { Heading, Icon, IconTile, Row, Rows } from "../ui";
+import { CheckInRow } from "./CheckInRow";
+
+/** A day's Dailies, to tick. Those not due wait behind one row, unless they were done anyway. */
+export function DayCheckIns({ date }) {
+  const histories = useHabitHistories();
+  const [showsAll, setShowsAll] = useState(false);
+  if (!histories) return null;
+
+  const day = toDay(date);
+  const isTouched = ({ log }) => countOn(log, day) > 0;
+  const listed = histories.filter((history) => isListedOn(history, day));
+  const others = histories.filter(
+    (one) => !listed.includes(one) && (!one.habit.archived || isTouched(one)),
+  );
+  const waiting = others.filter((history) => !isTouched(history)).length;
+  const { completed, total } = progressOn(histories, day);
+  const rowOf = (history) => <CheckInRow key={history.habit.id} history={history} date={date} />;
+
+  return (
+    <>
+      <Heading spaced title="Dailies" aside={total > 0 && `${completed} of ${total} done`} />
+      <Rows>
+        {listed.map(rowOf)}
+        {(showsAll ? others : others.filter(isTouched)).map(rowOf)}
+        {waiting > 0 && (
+          <Row
+            title={showsAll ? "Show fewer" : `${waiting} not due`}
+            aria-expanded={showsAll}
+            end={<Icon glyph={showsAll ? ChevronUp : ChevronDown} size={18} tone="muted" />}
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        )}
+        {listed.length + others.length === 0 && (
+          <Row
+            lead={<IconTile icon={Plus} />}
+            title="Add a habit"
+            detail="Tick it off here each day."
+            onPress={() => router.push("/habit/new")}
+          />
+        )}
+      </Rows>
+    </>
+  );
+}

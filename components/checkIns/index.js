@@ -1,0 +1,2 @@
+export { CheckInSheet } from "./CheckInSheet";
+export { DayCheckIns } from "./DayCheckIns";

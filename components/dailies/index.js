@@ -1,0 +1,3 @@
+export { ArchivedHabitsPage } from "./ArchivedHabitsPage";
+export { DailiesPage } from "./DailiesPage";
+export { HabitOrderPage } from "./HabitOrderPage";

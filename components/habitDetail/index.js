@@ -1,0 +1,1 @@
+export { HabitPage } from "./HabitPage";

@@ -1,0 +1,1 @@
+export { EditHabitPage, NewHabitPage } from "./pages";

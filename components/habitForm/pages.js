@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { reviseHabit, startHabit } from "../../actions/habits";
+import { accentAt } from "../../constants/accents";
+import { BLANK_HABIT, STARTER_HABITS } from "../../constants/starterHabits";
+import { foldCase } from "../../domain/text";
+import { useHabit } from "../../hooks/useHabit";
+import { useHabitHistories } from "../../hooks/useHabitHistories";
+import { usePerform } from "../../hooks/usePerform";
+import { NotFoundPage } from "../ui";
+import { HabitForm } from "./HabitForm";
+
+export function NewHabitPage() {
+  const histories = useHabitHistories();
+  return histories && <NewHabitForm knownHabits={histories.map(({ habit }) => habit)} />;
+}
+
+function NewHabitForm({ knownHabits }) {
+  const perform = usePerform();
+  // As they were on opening, so that the form holds still while it saves.
+  const [known] = useState(() => knownHabits.map(({ name }) => foldCase(name)));
+  return (
+    <HabitForm
+      title="New habit"
+      initialValues={{ ...BLANK_HABIT, color: accentAt(known.length) }}
+      starters={STARTER_HABITS.filter(({ name }) => !known.includes(foldCase(name)))}
+      save={(values) => perform(startHabit, values)}
+    />
+  );
+}
+
+export function EditHabitPage() {
+  const perform = usePerform();
+  const history = useHabit();
+  if (!history) return history === null && <NotFoundPage />;
+  return (
+    <HabitForm
+      title="Edit habit"
+      scheduleNote="A change applies from today. Earlier days stay as they were."
+      initialValues={history.habit}
+      save={(values) => perform(reviseHabit, history.habit.id, values)}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { HABIT_GLYPHS, glyphFor } from "./glyphs";
+export { HabitLabel, HabitTile } from "./HabitLabel";
+export { StarterChips } from "./StarterChips";

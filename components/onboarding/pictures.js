@@ -1,0 +1,76 @@
+// Drawings of what Dayhue becomes. In a pattern, a digit is a rating, "X" is 10 and "." is blank.
+import { StyleSheet } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { accentAt } from "../../constants/accents";
+import { moodOf } from "../../constants/moods";
+import { useAppearance } from "../../context/appearance";
+import { roundedRect } from "../charts";
+
+const MONTH = ["567567X", "X977777", "8776789", "8989X9X", "898...."];
+const STRIPS = [
+  "####.#######.#######",
+  "##.#####..#####.####",
+  "#####..#####..#####.",
+  "#.#.#..#.#..##.#.#.#",
+];
+const YEAR = [
+  "4356677878998X9877",
+  "5467578689X7989786",
+  "345668779878X8967.",
+  "456577868799879X8.",
+  "567468977X8989788.",
+  "67788799X9X9X9X99.",
+  "5768779889989X898.",
+];
+
+const moodColor = (sign) => moodOf(sign === "X" ? 10 : Number(sign)).color;
+
+export function MonthPicture() {
+  return <Tiles pattern={MONTH} width={44} height={44} gap={7} round={12} colorOf={moodColor} />;
+}
+
+export function StripsPicture() {
+  return (
+    <Tiles
+      pattern={STRIPS}
+      width={12}
+      height={36}
+      gap={6}
+      rowGap={14}
+      round={5}
+      colorOf={(_, row) => accentAt(row)}
+    />
+  );
+}
+
+export function YearPicture() {
+  return <Tiles pattern={YEAR} width={16} height={22} gap={4} round={5} colorOf={moodColor} />;
+}
+
+function Tiles({ pattern, width, height, gap, rowGap = gap, round, colorOf }) {
+  const { colors } = useAppearance();
+  const tile = roundedRect(width, height, round);
+  const paths = {};
+  pattern.forEach((line, row) =>
+    [...line].forEach((sign, column) => {
+      const color = sign === "." ? colors.well : colorOf(sign, row);
+      paths[color] = (paths[color] ?? "") + tile(column * (width + gap), row * (height + rowGap));
+    }),
+  );
+  const viewBox = `0 0 ${pattern[0].length * (width + gap) - gap} ${pattern.length * (height + rowGap) - rowGap}`;
+
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={viewBox}
+      preserveAspectRatio="xMinYMid meet"
+      style={StyleSheet.absoluteFill}
+    >
+      {Object.entries(paths).map(([color, path]) => (
+        <Path key={color} d={path} fill={color} />
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,3 @@
+export { DailyReminderRow } from "./DailyReminderRow";
+export { SettingsPage } from "./SettingsPage";
+export { ThemeSegments } from "./ThemeSegments";

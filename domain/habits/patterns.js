@@ -1,0 +1,23 @@
+// A habit's consistency, cut by weekday, month and year.
+import { dayFrom, partsOf, toDay, weekdayOf } from "../days";
+import { ALL_TIME, periodsIn, weekdaysFrom } from "../periods";
+import { tallyOf } from "./tally";
+
+export const tallyByWeekday = (history, weekStart) =>
+  weekdaysFrom(weekStart).map((weekday) => ({
+    weekday,
+    ...tallyOf([history], ALL_TIME, (day) => weekdayOf(day) === weekday),
+  }));
+
+/** The twelve months that end with today's. */
+export function tallyByMonth(history, today) {
+  const { year, month } = partsOf(toDay(today));
+  return tallyByPeriod(history, "month", { from: dayFrom(year, month - 11, 1), to: toDay(today) });
+}
+
+/** Every year from the habit's first to today's. */
+export const tallyByYear = (history, today) =>
+  tallyByPeriod(history, "year", { from: Math.min(history.from, toDay(today)), to: toDay(today) });
+
+const tallyByPeriod = (history, unit, range) =>
+  periodsIn(unit, range).map((period) => ({ period, ...tallyOf([history], period) }));

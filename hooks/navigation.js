@@ -1,0 +1,15 @@
+// The places that several screens lead to.
+import { router } from "expo-router";
+
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
+
+export const openDay = (date) => router.push(`/day/${date}`);
+
+/** With a `promptId`, the editor adds that prompt to the note. */
+export const openEditor = (date, params) =>
+  router.push({ pathname: "/entry/[date]", params: { date, ...params } });
+
+/** Lists the days behind a figure. Takes Search's filters. */
+export const openDays = (filters) => router.push({ pathname: "/search", params: filters });
+
+export const openHabit = (id) => router.push(`/habit/${id}`);

@@ -1,0 +1,5 @@
+import { localNotifier } from "./dev/localNotifier";
+import { devicePorts } from "./device";
+import { launch } from "./launch";
+
+launch({ ...devicePorts, notifier: localNotifier, photoStore: null });
