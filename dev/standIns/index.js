@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { clock } from "../../device/clock";
+import { crypto } from "../../device/crypto";
+import { lifecycle } from "../../device/lifecycle";
+import { controls } from "../controls";
+import { files } from "./files";
+import { Image } from "./Image";
+import { createMemoryNotifier } from "./memoryNotifier";
+import { createMemoryPhotoStore } from "./memoryPhotoStore";
+import { DatePicker, TimePicker } from "./pickers";
+import { sqlite } from "./sqlite";
+import { backButton, haptics, locale, network, secrets, systemSettings } from "./system";
+
+/** The ports in a browser: the phone's own where they work there, and stand-ins where not. */
+export const browserPorts = {
+  backButton,
+  clock,
+  crypto,
+  DatePicker,
+  files,
+  haptics,
+  Image,
+  keyValue: AsyncStorage,
+  lifecycle,
+  locale,
+  network,
+  notifier: createMemoryNotifier(() => controls.getState().notifications === "granted"),
+  photoStore: createMemoryPhotoStore(),
+  secrets,
+  sqlite,
+  systemSettings,
+  TimePicker,
+};
