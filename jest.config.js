@@ -12,5 +12,11 @@ module.exports = {
       modulePathIgnorePatterns: ["<rootDir>/dist"],
       transform,
     },
+    {
+      displayName: "release",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/test/release/*.test.js"],
+      transform,
+    },
   ],
 };
