@@ -16,7 +16,10 @@ import { Icon } from "../ui";
 const FAR_ENOUGH = 56;
 const FARTHEST = 88;
 
-/** A card's row that acts when pulled to the right or the left. A side with no handler is stiff. */
+/**
+ * A card's row that acts when pulled to the right or the left. A side with no handler is stiff.
+ * `children` gets a wrapper for its press handlers, so that letting go of a pull presses nothing.
+ */
 export function SwipeRow({ onRight, onLeft, children }) {
   const styles = useStyles();
   const [isPulled, setIsPulled] = useState(false);
@@ -32,11 +35,12 @@ export function SwipeRow({ onRight, onLeft, children }) {
       pull.set(clamp(translationX, onLeft ? -FARTHEST : 0, onRight ? FARTHEST : 0)),
     )
     .onEnd(({ translationX }, wasReleased) => {
-      setIsPulled(false);
       pull.set(withTiming(0, { duration: motion.quick }));
+      setTimeout(() => setIsPulled(false), motion.quick);
       if (wasReleased && translationX > FAR_ENOUGH) onRight?.();
       if (wasReleased && translationX < -FAR_ENOUGH) onLeft?.();
     });
+  const unlessPulled = (onPress) => () => isPulled || onPress();
 
   return (
     <View style={styles.slot}>
@@ -47,9 +51,7 @@ export function SwipeRow({ onRight, onLeft, children }) {
         </View>
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[styles.row, isPulled && styles.held, pulled]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={[styles.row, pulled]}>{children(unlessPulled)}</Animated.View>
       </GestureDetector>
     </View>
   );
@@ -63,7 +65,5 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: "space-between",
     paddingHorizontal: space.base,
   },
-  // Letting go of a pull must not press what is under the finger.
-  held: { pointerEvents: "box-only" },
   row: { alignItems: "center", backgroundColor: colors.card, flexDirection: "row" },
 }));
