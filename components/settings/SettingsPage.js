@@ -1,16 +1,48 @@
-import { Field, Page, PageHeader, Rows } from "../ui";
-import { ThemeSegments } from "./ThemeSegments";
+import { router } from "expo-router";
+import Download from "lucide-react-native/icons/download";
+import Info from "lucide-react-native/icons/info";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Share from "lucide-react-native/icons/share";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Tag from "lucide-react-native/icons/tag";
+import Trash from "lucide-react-native/icons/trash";
+import { changeSettings } from "../../actions/settings";
+import { useSetting } from "../../context/journal";
+import { usePerform } from "../../hooks/usePerform";
+import { Page, PageHeader, Row, Rows } from "../ui";
+import { DailyReminderRow } from "./DailyReminderRow";
+import { ThemeRow } from "./ThemeRow";
 import { WeekStartRow } from "./WeekStartRow";
 
 export function SettingsPage() {
+  const perform = usePerform();
   return (
     <Page header={<PageHeader back title="Settings" />}>
-      <Field label="Theme">
-        <ThemeSegments />
-      </Field>
+      <Rows title="Theme">
+        <ThemeRow />
+      </Rows>
       <Rows title="Your days">
+        <DailyReminderRow
+          value={useSetting("reminderTime")}
+          onChange={(reminderTime) => perform(changeSettings, { reminderTime })}
+        />
         <WeekStartRow />
+        <LinkRow icon={Tag} title="Tags" href="/settings/tags" />
+        <LinkRow icon={MapPin} title="Places" href="/settings/places" />
+      </Rows>
+      <Rows title="Your data">
+        <LinkRow icon={Share} title="Export" href="/settings/export" />
+        <LinkRow icon={Download} title="Restore" href="/restore" />
+        <LinkRow danger icon={Trash} title="Delete all data" href="/settings/erase" />
+      </Rows>
+      <Rows title="Dayhue">
+        <LinkRow icon={ShieldCheck} title="Privacy" href="/settings/privacy" />
+        <LinkRow icon={Info} title="About" href="/settings/about" />
       </Rows>
     </Page>
   );
+}
+
+function LinkRow({ href, ...rest }) {
+  return <Row onPress={() => router.navigate(href)} {...rest} />;
 }
