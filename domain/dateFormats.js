@@ -49,12 +49,19 @@ export function createDateFormats({ languageTag, uses24HourClock }) {
   });
   const withYear = { long: "mediumWithYear", medium: "mediumWithYear", short: "shortWithYear" };
 
+  /** The "long", "medium" or "short" style, with the year added unless it is today's. */
+  function nearby(day, today, style = "medium") {
+    const isThisYear = partsOf(asDay(day)).year === partsOf(asDay(today)).year;
+    return styles[isThisYear ? style : withYear[style]](day);
+  }
+
   return {
     ...styles,
-    /** The "long", "medium" or "short" style, with the year added unless it is today's. */
-    nearby(day, today, style = "medium") {
-      const isThisYear = partsOf(asDay(day)).year === partsOf(asDay(today)).year;
-      return styles[isThisYear ? style : withYear[style]](day);
+    nearby,
+    /** "Mar 3 – Mar 9", with each year that is not plain from today's. */
+    span({ from, to }, today) {
+      const isOneYear = partsOf(from).year === partsOf(to).year;
+      return `${nearby(from, to, "short")} – ${nearby(to, isOneYear ? today : from, "short")}`;
     },
     /** Weekday 0 is Sunday. `width` is "long", "short" or "narrow". */
     weekday: (weekday, width = "long") => weekdays[width](A_SUNDAY + weekday),

@@ -13,3 +13,10 @@ export const openEditor = (date, params) =>
 export const openDays = (filters) => router.push({ pathname: "/search", params: filters });
 
 export const openHabit = (id) => router.push(`/habit/${id}`);
+
+export const openEvents = () => router.push("/events");
+
+export const openEvent = (id) => router.push(`/event/${id}`);
+
+/** The form starts on `date`, or without one on today. */
+export const openNewEvent = (date) => router.push({ pathname: "/event/new", params: { date } });

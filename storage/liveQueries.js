@@ -5,6 +5,7 @@
 //   range    optional: the days it reads, so that changes to other days leave it alone
 //   read     (db) => value
 //   reread   optional: (db, value, dates) => value, when only those dates changed
+//   fleeting optional: forgotten once no one watches it, as a page of a long list should be
 //
 // A result is kept until a change touches it. Then it is read again if someone is watching, and
 // otherwise forgotten. One with `reread` is cheap to keep fresh, and always is.
@@ -112,7 +113,10 @@ function createResult(database, query) {
     subscribe(listener) {
       listeners.add(listener);
       if (stored === LOADING && listeners.size === 1) refresh();
-      return () => listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+        if (query.fleeting && !isNeeded()) store(LOADING);
+      };
     },
     notice(change) {
       const touches = change.filter((touch) => concerns(query, touch));

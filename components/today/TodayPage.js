@@ -4,7 +4,8 @@ import Settings from "lucide-react-native/icons/settings";
 import { toDay } from "../../domain/days";
 import { useShownDate } from "../../hooks/useShownDate";
 import { DayCheckIns } from "../checkIns";
-import { Page, PageHeader, RoundButton } from "../ui";
+import { DayEvents } from "../events";
+import { BelowTheFold, Page, PageHeader, RoundButton } from "../ui";
 import { DayPager } from "./DayPager";
 import { RatingCard } from "./RatingCard";
 
@@ -22,6 +23,9 @@ export function TodayPage() {
       <DayPager date={date} today={today} onChange={showDate} />
       <RatingCard date={date} />
       <DayCheckIns date={date} />
+      <BelowTheFold>
+        <DayEvents date={date} />
+      </BelowTheFold>
     </Page>
   );
 }

@@ -38,7 +38,7 @@ export function Rows({ title, note, children, ...rest }) {
  * An `icon` or any `lead`, a `title` over its `detail`, then a `value` and an `end`. With
  * `onPress` it is a button, and ends in a chevron unless given another end or null.
  */
-export function Row({ icon, lead, title, detail, value, end, danger, ...rest }) {
+export function Row({ icon, lead, title, detail, detailLines, value, end, danger, ...rest }) {
   const styles = useStyles();
   const Box = rest.onPress ? Touchable : View;
   return (
@@ -49,7 +49,7 @@ export function Row({ icon, lead, title, detail, value, end, danger, ...rest }) 
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" numberOfLines={detailLines}>
             {detail}
           </Text>
         ) : null}

@@ -1,0 +1,2 @@
+export { DayEvents } from "./DayEvents";
+export { EventLines } from "./EventLines";

@@ -1,0 +1,41 @@
+const PREVIEW_LENGTH = 280;
+
+/** SQL for an entry that lists show. A draft with nothing but check-ins is not one. */
+export const HOLDS_SOMETHING = `(
+  rating IS NOT NULL OR locationId IS NOT NULL OR bookmarked OR noteText != ''
+  OR EXISTS (SELECT 1 FROM photos WHERE entryDate = entries.date)
+  OR EXISTS (SELECT 1 FROM entryTags WHERE entryTags.date = entries.date))`;
+
+/** What a list shows of each of these dates, in their order. A date with no entry is left out. */
+export const dayPreviewsQuery = (dates) => ({
+  key: `day previews ${dates}`,
+  tables: ["entries", "entryTags", "tags", "locations", "photos"],
+  fleeting: true,
+  read: (db) => readDayPreviews(db, dates),
+});
+
+/** Each is `{ date, rating, bookmarked, noteStart, location, tagNames, photos }`. */
+export const readDayPreviews = (db, dates) =>
+  db.json(
+    `SELECT json_group_array(json_object(
+       'date', date,
+       'rating', rating,
+       'bookmarked', ${asBoolean("bookmarked")},
+       'noteStart', substr(noteText, 1, ${PREVIEW_LENGTH}),
+       'location', json((
+         SELECT json_object('name', name, 'lat', lat, 'lng', lng, 'manual', ${asBoolean("manual")})
+         FROM locations WHERE locations.id = locationId)),
+       'tagNames', json((
+         SELECT json_group_array(name ORDER BY entryTags.rowid)
+         FROM entryTags JOIN tags ON tags.id = tagId WHERE entryTags.date = entries.date)),
+       'photos', json((
+         SELECT json_group_array(json_object(
+           'id', photos.id, 'entryDate', entryDate, 'localUri', localUri,
+           'backupState', backupState, 'missing', ${asBoolean("missing")}) ORDER BY photos.rowid)
+         FROM photos WHERE entryDate = date))
+     ) ORDER BY listed.key)
+     FROM json_each(?) AS listed CROSS JOIN entries ON date = listed.value`,
+    [JSON.stringify(dates)],
+  );
+
+const asBoolean = (column) => `json(iif(${column}, 'true', 'false'))`;
