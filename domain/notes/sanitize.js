@@ -1,12 +1,19 @@
 import { FilterXSS } from "xss";
 
 const ALLOWED_TAGS = "p div br h1 h2 h3 ul ol li b strong i em".split(" ");
+// Dropping one of these outright would run the words on either side together.
+const OTHER_BLOCKS = /^(h[4-6]|blockquote|pre|section|article|t[dh]|d[dt])$/;
+// As in "<3" and "a < b". The filter would take it for a tag, and drop the words after it.
+const BRACKET_OF_NO_TAG = /<(?!\/?[a-z][a-z\d]*(?:[\s/][^<>]*)?>|!--[^<>]*-->)/gi;
 
 const filter = new FilterXSS({
   allowList: Object.fromEntries(ALLOWED_TAGS.map((tag) => [tag, []])),
-  stripIgnoreTag: true,
   stripIgnoreTagBody: ["script", "style"],
+  onIgnoreTag(tag, _, { isClosing }) {
+    if (!OTHER_BLOCKS.test(tag)) return "";
+    return isClosing ? "</div>" : "<div>";
+  },
 });
 
 /** Keeps the formatting that the editor offers, with no attributes: nothing can run or load. */
-export const sanitizeNote = (html) => filter.process(html);
+export const sanitizeNote = (html) => filter.process(html.replace(BRACKET_OF_NO_TAG, "&lt;"));

@@ -1,20 +1,25 @@
-import { Parser } from "htmlparser2";
-
-const INLINE_TAGS = new Set(["b", "strong", "i", "em"]);
+import { escapeHtml } from "xss";
+import { blocksOfNote } from "./blocks";
 
 /** A note's words without its markup, a line for each block. */
-export function textOfNote(html) {
-  let text = "";
-  const breakLine = (tag) => {
-    if (!INLINE_TAGS.has(tag)) text += "\n";
-  };
-  const addWords = (words) => {
-    text += words;
-  };
-  new Parser({ onopentagname: breakLine, onclosetag: breakLine, ontext: addWords }).end(html);
-  return text
-    .split("\n")
-    .map((line) => line.trim())
+export const textOfNote = (html) =>
+  blocksOfNote(html)
+    .map(({ runs }) => runs.map(({ text }) => text).join(""))
     .filter(Boolean)
     .join("\n");
+
+/** Whether there is more than empty lines. It stops at the first letter, so ask on every key. */
+export const hasWords = (html) => /(?:^|>)(?:\s|&nbsp;)*(?!&nbsp;)[^\s<]/.test(html);
+
+/** Text as it is spelt inside a note, where none of it can pass for markup. */
+export const escapeText = (text) => escapeHtml(text.replaceAll("&", "&amp;"));
+
+/** Plain text as a note, with a paragraph for each line. */
+export function noteFromText(text) {
+  if (text.trim() === "") return "";
+  return text
+    .trim()
+    .split(/\r\n?|\n/)
+    .map((line) => `<p>${escapeText(line.trim()) || "<br>"}</p>`)
+    .join("");
 }
