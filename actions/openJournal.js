@@ -3,6 +3,7 @@ import { createDateFormats } from "../domain/dateFormats";
 import { openDatabase } from "../storage/database";
 import { createLiveQueries } from "../storage/liveQueries";
 import { openSettings } from "../storage/settings";
+import { finishErasing } from "./erase";
 
 const MINUTE = 60_000;
 
@@ -11,6 +12,7 @@ const MINUTE = 60_000;
  * reacts to changes for as long as the journal is open.
  */
 export async function openJournal(ports, followers = []) {
+  await finishErasing(ports);
   const settings = await openSettings(ports);
   const database = await openDatabase(ports);
   const journal = {

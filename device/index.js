@@ -3,8 +3,10 @@ import { Image } from "expo-image";
 import { backButton } from "./backButton";
 import { clock } from "./clock";
 import { crypto } from "./crypto";
+import { documentPicker, shareSheet } from "./documents";
 import { files } from "./files";
 import { haptics } from "./haptics";
+import { imageCache } from "./imageCache";
 import { lifecycle } from "./lifecycle";
 import { locale } from "./locale";
 import { network } from "./network";
@@ -19,14 +21,17 @@ export const devicePorts = {
   clock,
   crypto,
   DatePicker,
+  documentPicker,
   files,
   haptics,
   Image,
+  imageCache,
   keyValue: AsyncStorage,
   lifecycle,
   locale,
   network,
   secrets,
+  shareSheet,
   sqlite,
   systemSettings,
   TimePicker,

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 const DATABASE_NAME = "dayhue.db";
 
@@ -12,5 +12,12 @@ export const sqlite = {
       all: (sql, params = []) => database.getAllAsync(sql, params),
       close: () => database.closeAsync(),
     };
+  },
+
+  /** Deletes the closed database's file. */
+  async remove() {
+    // Deleting a file that is not there is an error, and opening makes one.
+    await (await openDatabaseAsync(DATABASE_NAME)).closeAsync();
+    await deleteDatabaseAsync(DATABASE_NAME);
   },
 };

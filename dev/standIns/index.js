@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { clock } from "../../device/clock";
 import { crypto } from "../../device/crypto";
+import { imageCache } from "../../device/imageCache";
 import { lifecycle } from "../../device/lifecycle";
 import { controls } from "../controls";
+import { documentPicker, shareSheet } from "./documents";
 import { files } from "./files";
 import { Image } from "./Image";
 import { createMemoryNotifier } from "./memoryNotifier";
@@ -17,9 +19,11 @@ export const browserPorts = {
   clock,
   crypto,
   DatePicker,
+  documentPicker,
   files,
   haptics,
   Image,
+  imageCache,
   keyValue: AsyncStorage,
   lifecycle,
   locale,
@@ -27,6 +31,7 @@ export const browserPorts = {
   notifier: createMemoryNotifier(() => controls.getState().notifications === "granted"),
   photoStore: createMemoryPhotoStore(),
   secrets,
+  shareSheet,
   sqlite,
   systemSettings,
   TimePicker,

@@ -8,6 +8,7 @@ const failingWhen = (disk, call) => async (sql, params) => {
 
 /** The real SQLite, on a disk that the panel can fill up or make unreadable. */
 export const sqlite = {
+  ...realSqlite,
   async open() {
     const connection = await realSqlite.open();
     return {

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { openReader } from "../../dev/openReader";
 
 async function withFolder(path) {
   await fs.mkdir(dirname(path), { recursive: true });
@@ -14,17 +15,7 @@ export const createFiles = (root) => ({
   exists: async (path) => existsSync(path),
   read: async (path) => new Uint8Array(await fs.readFile(path)),
   write: async (path, bytes) => fs.writeFile(await withFolder(path), bytes),
-  async openReader(path) {
-    const handle = await fs.open(path);
-    return {
-      size: (await handle.stat()).size,
-      async read(start, length) {
-        const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, start);
-        return buffer.subarray(0, bytesRead);
-      },
-      close: () => handle.close(),
-    };
-  },
+  openReader,
   async openWriter(path) {
     const handle = await fs.open(await withFolder(path), "w");
     return { write: (bytes) => handle.appendFile(bytes), close: () => handle.close() };

@@ -20,6 +20,7 @@ export function createTestPorts(folder, { now = "2025-03-07T12:00:00Z", timeZone
     },
     files: createFiles(folder),
     haptics: { tap() {} },
+    imageCache: { clear: async () => {} },
     keyValue: {
       getItem: values.get,
       setItem: values.set,

@@ -1,3 +1,4 @@
+import { rm } from "node:fs/promises";
 import { Database } from "node-sqlite3-wasm";
 
 /** Real SQLite on a real file. `failOnce(pattern)` fails the next statement that matches. */
@@ -13,6 +14,7 @@ export function createSqlite(path) {
   return {
     path,
     failOnce: (pattern) => void (failing = pattern),
+    remove: () => rm(path, { force: true }),
     async open() {
       const database = new Database(path);
       const guarded = (method) => async (sql, params) => {

@@ -1,0 +1,30 @@
+// Deleting everything has two halves. The first only notes the decision. The second runs before
+// the journal next opens, when nothing can be writing, and again at every start until it is through.
+import { CACHE_FOLDERS } from "../constants/cacheFolders";
+import { SECRET_NAMES } from "../constants/secretNames";
+import { PHOTO_FOLDER } from "../domain/photos/paths";
+
+const OWN_KEYS = "dayhue.";
+const ERASING = `${OWN_KEYS}erasing`;
+
+/** Once this resolves, the journal will never open again. The caller closes it and opens anew. */
+export const eraseEverything = ({ ports, settings }) =>
+  ports.keyValue.setItem(ERASING, settings.getState().installId);
+
+/** Every step can be done twice, and the note goes last. */
+export async function finishErasing(ports) {
+  const { files, imageCache, keyValue, notifier, secrets, sqlite } = ports;
+  const installId = await keyValue.getItem(ERASING);
+  if (installId === null) return;
+
+  await sqlite.remove();
+  await files.remove(files.documentUri(PHOTO_FOLDER));
+  for (const folder of Object.values(CACHE_FOLDERS)) await files.remove(files.cacheUri(folder));
+  await imageCache.clear();
+  await notifier.cancelAll();
+  for (const name of Object.values(SECRET_NAMES)) await secrets.remove(name);
+  for (const key of await keyValue.getAllKeys()) {
+    if (key.startsWith(OWN_KEYS) && key !== ERASING) await keyValue.removeItem(key);
+  }
+  await keyValue.removeItem(ERASING);
+}

@@ -1,0 +1,1 @@
+export { EraseConfirmation } from "./EraseConfirmation";

@@ -1,0 +1,27 @@
+import { readBlob, writeBlobs, files } from "./files";
+
+const DOWNLOAD_MS = 60_000;
+
+/** The browser's own file chooser. */
+export const documentPicker = {
+  async pick() {
+    const file = await new Promise((resolve) => {
+      const input = Object.assign(document.createElement("input"), { type: "file" });
+      input.onchange = input.oncancel = () => resolve(input.files[0]);
+      input.click();
+    });
+    if (!file) return null;
+    const uri = files.cacheUri(`DocumentPicker/${crypto.randomUUID()}`);
+    await writeBlobs([[uri, file]]);
+    return { uri, name: file.name };
+  },
+};
+
+/** A download. */
+export const shareSheet = {
+  async offer(uri, { mimeType }) {
+    const href = URL.createObjectURL(new Blob([await readBlob(uri)], { type: mimeType }));
+    Object.assign(document.createElement("a"), { href, download: uri.split("/").at(-1) }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+  },
+};
