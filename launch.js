@@ -4,11 +4,12 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { Fragment } from "react";
 import { openJournal } from "./actions/openJournal";
+import { followBackup } from "./backup/followBackup";
 import { JournalStoreContext, createJournalStore } from "./context/journal";
 import { FONT_FILES } from "./design";
 
 /** What reacts to changes for as long as the journal is open. */
-const FOLLOWERS = [];
+const FOLLOWERS = [followBackup];
 
 /**
  * Starts Dayhue on `ports`, which are all that touches the device. `Frame` wraps the app.

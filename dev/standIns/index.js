@@ -11,7 +11,7 @@ import { createMemoryNotifier } from "./memoryNotifier";
 import { createMemoryPhotoStore } from "./memoryPhotoStore";
 import { DatePicker, TimePicker } from "./pickers";
 import { sqlite } from "./sqlite";
-import { backButton, haptics, locale, network, secrets, systemSettings } from "./system";
+import { backButton, haptics, isOnline, locale, network, secrets, systemSettings } from "./system";
 
 /** The ports in a browser: the phone's own where they work there, and stand-ins where not. */
 export const browserPorts = {
@@ -29,7 +29,7 @@ export const browserPorts = {
   locale,
   network,
   notifier: createMemoryNotifier(() => controls.getState().notifications === "granted"),
-  photoStore: createMemoryPhotoStore(),
+  photoStore: createMemoryPhotoStore(() => (isOnline() ? controls.getState().backup : "offline")),
   secrets,
   shareSheet,
   sqlite,

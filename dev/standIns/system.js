@@ -23,7 +23,7 @@ export const locale = {
   }),
 };
 
-const isOnline = () => navigator.onLine && controls.getState().network === "online";
+export const isOnline = () => navigator.onLine && controls.getState().network === "online";
 
 /** Offline when the browser is, or the panel says so. */
 export const network = {

@@ -55,6 +55,21 @@ CREATE TABLE photos (
 ) STRICT;
 CREATE INDEX photosByDate ON photos (entryDate);
 
+-- The photos that the backup may hold, each noted before its upload begins. A row outlives its
+-- photo, however that was deleted, until the copy has been removed as well.
+CREATE TABLE photoCopies (
+  photoId  TEXT PRIMARY KEY,
+  failures INTEGER NOT NULL DEFAULT 0,
+  problem  TEXT
+) STRICT, WITHOUT ROWID;
+
+-- The photos of the backup that a recovery code opened, and how far each has come.
+CREATE TABLE photoRecovery (
+  copyId    TEXT PRIMARY KEY,
+  entryDate TEXT NOT NULL,
+  state     TEXT NOT NULL DEFAULT 'waiting' CHECK (state IN ('waiting', 'returned', 'lost'))
+) STRICT, WITHOUT ROWID;
+
 -- weekdays, pauses and earlierPlans are JSON lists, always read and written with their habit.
 CREATE TABLE habits (
   id           TEXT PRIMARY KEY,
