@@ -9,6 +9,19 @@ import { tagSchema } from "../tags/schema";
 
 export const EXPORT_FORMAT = "dayhue";
 export const EXPORT_VERSION = 1;
+/** The export's name inside a full archive. */
+export const ARCHIVED_JSON = "dayhue.json";
+
+/** The lists of an export, each with what one of its records is called. */
+export const RECORD_NAMES = {
+  entries: "Entry",
+  tags: "Tag",
+  locations: "Place",
+  habits: "Habit",
+  checkIns: "Check-in",
+  events: "Event",
+  photos: "Photo",
+};
 
 export const exportSchema = z.object({
   format: z.literal(EXPORT_FORMAT),

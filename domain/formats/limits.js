@@ -1,0 +1,20 @@
+const MB = 1_000_000;
+
+/** Of one file or zip member, once unpacked. Thirty years with twenty habits come to 40 MB. */
+export const MOST_BYTES = 250 * MB;
+
+/** Of lists and records inside each other. An export has six levels. */
+export const DEEPEST_NESTING = 32;
+
+/** Why a file is turned away. */
+export const UNREADABLE = {
+  empty: "This file is empty.",
+  damaged: "The file is damaged or cut off. Try another copy of it.",
+  foreign: "This file is not a Dayhue export.",
+  notText: "This file is not a Dayhue export, or its text was not saved as UTF-8.",
+  newer: "This file comes from a newer Dayhue. Update the app to restore it.",
+  tooLarge: `This file holds more than the ${MOST_BYTES / MB} MB that Dayhue can read at once.`,
+  zipTooLarge: "This zip is past what Dayhue can read: 4 GB, or 65,534 files.",
+  zipLocked: "This zip has a password, or is packed in a way that Dayhue cannot open.",
+  tooDeep: `This file is nested more than ${DEEPEST_NESTING} levels deep, so it is not a journal.`,
+};

@@ -1,0 +1,40 @@
+import { unwatched } from "../progress";
+import { Refusal } from "../refusal";
+import { checkExport } from "./checkExport";
+import { eachChunk, textFrom } from "./chunks";
+import { MOST_BYTES, UNREADABLE } from "./limits";
+import { parseJson } from "./parseJson";
+import { READERS } from "./readers";
+import { isZip } from "./zipDirectory";
+import { openZip } from "./zipReader";
+
+/**
+ * Knows a file by its content, reads it, and checks every record. Gives `{ source, records,
+ * unknownMoods, leftOut, photoFileOf }`, or a Refusal that names the cause.
+ */
+export async function readJournalFile(file, { report = unwatched, ...choices } = {}) {
+  const content = await contentOf(file, report);
+  const reader = READERS.find(({ recognises }) => recognises(content));
+  if (!reader) throw new Refusal(UNREADABLE.foreign);
+
+  const { exported, ...findings } = await reader.read(content, { report, ...choices });
+  return {
+    source: reader.source,
+    records: await checkExport(exported, report),
+    unknownMoods: [],
+    leftOut: [],
+    photoFileOf: () => undefined,
+    ...findings,
+  };
+}
+
+async function contentOf(file, report) {
+  if (file.size === 0) throw new Refusal(UNREADABLE.empty);
+  if (await isZip(file)) return { members: await openZip(file, report) };
+  if (file.size > MOST_BYTES) throw new Refusal(UNREADABLE.tooLarge);
+
+  const whole = { start: 0, length: file.size };
+  const text = await textFrom((take) => eachChunk(file, whole, report, take));
+  if (!/\S/.test(text)) throw new Refusal(UNREADABLE.empty);
+  return /^\s*[[{]/.test(text) ? { json: parseJson(text) } : { text };
+}
