@@ -1,5 +1,6 @@
 // A range is `{ from, to }` in day numbers, with both ends included.
 import { FIRST_DATE, LAST_DATE, dayFrom, partsOf, toDay, weekdayOf } from "./days";
+import { shiftMonths } from "./months";
 
 export const ALL_TIME = { from: toDay(FIRST_DATE), to: toDay(LAST_DATE) };
 
@@ -54,3 +55,7 @@ export const nearestIn = ({ from, to }, day) => Math.min(to, Math.max(from, day)
 
 /** A day of the period before (-1) or after (1) this one. */
 export const dayBeside = ({ from, to }, step) => (step < 0 ? from - 1 : to + 1);
+
+/** The same place in a "week", "month" or "year" that lies `steps` later. */
+export const shiftPeriods = (unit, day, steps) =>
+  unit === "week" ? day + 7 * steps : shiftMonths(day, unit === "year" ? 12 * steps : steps);

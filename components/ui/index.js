@@ -19,6 +19,7 @@ export { outOfReach } from "./Overlay";
 export { Page, useColumnPadding } from "./Page";
 export { PageHeader } from "./PageHeader";
 export { Pager } from "./Pager";
+export { PeriodPager } from "./PeriodPager";
 export { DateDialog, DateRow, TimeRow } from "./pickers";
 export { RoundButton } from "./RoundButton";
 export { Row, Rows, SwitchRow } from "./Rows";
