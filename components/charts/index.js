@@ -1,7 +1,9 @@
 export { AxisLabel } from "./AxisLabel";
+export { BarRow } from "./BarRow";
 export { ColumnChart } from "./ColumnChart";
 export { DayCells } from "./DayCells";
 export { DayReadout } from "./DayReadout";
 export { ScrubArea } from "./ScrubArea";
 export { roundedRect } from "./shapes";
+export { TrendChart } from "./TrendChart";
 export { YearHeatmap } from "./YearHeatmap";

@@ -11,3 +11,17 @@ export function roundedRect(width, height, radius) {
   const outline = `h${w}${corner(r, r)}v${h}${corner(-r, r)}h${-w}${corner(-r, -r)}v${-h}${corner(r, -r)}z`;
   return (x, y) => `M${tenths(x + r)} ${tenths(y)}${outline}`;
 }
+
+/** Makes `(x, y) => path` for a circle of one size, around that point. */
+export function disc(radius) {
+  const draw = roundedRect(2 * radius, 2 * radius, radius);
+  return (x, y) => draw(x - radius, y - radius);
+}
+
+/** A path through `{ x, y }` spots. It breaks at each null. */
+export const brokenLine = (spots) =>
+  spots
+    .map((spot, i) =>
+      spot ? `${spots[i - 1] ? "L" : "M"}${tenths(spot.x)} ${tenths(spot.y)}` : "",
+    )
+    .join("");

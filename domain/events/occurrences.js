@@ -65,6 +65,16 @@ export function occurrencesIn(events, range) {
   return occurrences.sort(inOrder);
 }
 
+/** `{ event, times, lastDay }` for each event with occurrences that start in the range, latest first. */
+export const startsIn = (events, { from, to }) =>
+  events
+    .flatMap((event) => {
+      const { begunBy, at } = seriesOf(event);
+      const times = begunBy(to) - begunBy(from - 1);
+      return times > 0 ? [{ event, times, lastDay: at(begunBy(to) - 1).from }] : [];
+    })
+    .sort((a, b) => b.lastDay - a.lastDay);
+
 /** A map from each of the range's days that has any to the occurrences that span it. */
 export function occurrencesByDay(events, range) {
   const byDay = new Map();

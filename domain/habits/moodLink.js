@@ -1,7 +1,7 @@
 import { averageOf } from "../figures";
 import { isCompleted, isLetGo, stateOn } from "./states";
 
-const DAYS_NEEDED = 5;
+export const LINK_DAYS_NEEDED = 5;
 
 /**
  * The average rating on a habit's completed days, and on those it was let go. `ratings` maps day
@@ -21,5 +21,5 @@ function sideOf(history, ratings, isOnSide) {
     sum += rating;
     days++;
   });
-  return { average: averageOf(sum, days), days, daysNeeded: Math.max(0, DAYS_NEEDED - days) };
+  return { average: averageOf(sum, days), days, daysNeeded: Math.max(0, LINK_DAYS_NEEDED - days) };
 }
