@@ -1,4 +1,5 @@
 import { controls } from "./controls";
+import { browserPorts } from "./standIns";
 
 /** `window.dayhueDev`: what the dev panel, the browser tests and the benchmark drive. */
 export function createDevTools(journalStore) {
@@ -24,6 +25,10 @@ export function createDevTools(journalStore) {
     /** Loads one of SAMPLES by its key. `options` may set `seed`, or any of its sizes. */
     loadSample: async (name, options) =>
       (await loaders()).loadSample(await opened(), name, options),
+    /** The pending reminders, soonest first. */
+    reminders: browserPorts.notifier.plan.getState,
+    /** Plays a tap on one that `reminders` gave. */
+    tapReminder: browserPorts.notifier.tap,
     /** Resolves once every write that is already queued is stored. */
     settle: async () => (await opened()).database.read(() => {}),
     /** Reads the database, after every write that is already queued. */

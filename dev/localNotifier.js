@@ -3,18 +3,32 @@ import * as Notifications from "expo-notifications";
 import { defineNotifier } from "../notifications/notifier";
 
 const CHANNEL = "reminders";
+const WHILE_OPEN = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
 
+let hasAsked = false;
+
+/** Asks once a run. Android's prompt counts as leaving the app, and a return plans again. */
 async function mayNotify() {
+  if (hasAsked) return (await Notifications.getPermissionsAsync()).granted;
+
+  Notifications.setNotificationHandler({ handleNotification: async () => WHILE_OPEN });
   // Android shows its permission prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: "Reminders",
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-  return (await Notifications.requestPermissionsAsync()).granted;
+  const { granted } = await Notifications.requestPermissionsAsync();
+  hasAsked = true;
+  return granted;
 }
 
 export const localNotifier = defineNotifier({
-  async schedule(id, time, repeat, message) {
+  async schedule(id, time, repeat, { title, body, date }) {
     if (!(await mayNotify())) return false;
     const when =
       repeat === "daily"
@@ -22,11 +36,27 @@ export const localNotifier = defineNotifier({
         : { type: "date", date: time };
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: message,
+      content: { title, body, sound: true, data: { date } },
       trigger: { ...when, channelId: CHANNEL },
     });
     return true;
   },
-  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  async cancel(id) {
+    await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.dismissNotificationAsync(id);
+  },
+  async cancelAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+  onTap(listener) {
+    function tell(response) {
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.content.data?.date);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(tell);
+    const unheard = Notifications.getLastNotificationResponse();
+    if (unheard) tell(unheard);
+    return () => subscription.remove();
+  },
 });

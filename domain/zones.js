@@ -1,3 +1,4 @@
+const DAY_MS = 86_400_000;
 const formatters = new Map();
 
 /** What a calendar and a clock show in that time zone at that instant: `{ date, time }`. */
@@ -7,6 +8,23 @@ export function wallClockAt(instant, timeZone) {
   const [month, day, year, hour, minute] = formatters.get(timeZone).format(instant).match(/\d+/g);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
+
+/**
+ * The instant when that zone's calendar and clock show `{ date, time }`. A time that a clock change
+ * repeats means its first coming, and one that it skips comes as much later as was skipped.
+ */
+export function instantAt(wallClock, timeZone) {
+  const shown = asIfUtc(wallClock);
+  const offsetAt = (instant) => asIfUtc(wallClockAt(instant, timeZone)) - instant;
+  const isRight = (instant) => instant + offsetAt(instant) === shown;
+
+  const byOldOffset = shown - offsetAt(shown - DAY_MS);
+  if (isRight(byOldOffset)) return new Date(byOldOffset);
+  const byNewOffset = shown - offsetAt(shown + DAY_MS);
+  return new Date(isRight(byNewOffset) ? byNewOffset : byOldOffset);
+}
+
+const asIfUtc = ({ date, time }) => Date.parse(`${date}T${time}:00Z`);
 
 const formatterFor = (timeZone) =>
   new Intl.DateTimeFormat("en-US", {

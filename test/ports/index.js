@@ -1,6 +1,7 @@
 import { createHash, randomBytes, randomUUID } from "node:crypto";
 import { join } from "node:path";
 import { createStore } from "zustand/vanilla";
+import { createMemoryNotifier } from "../../dev/standIns/memoryNotifier";
 import { wallClockAt } from "../../domain/zones";
 import { createFiles } from "./files";
 import { createSqlite } from "./sqlite";
@@ -38,6 +39,7 @@ export function createTestPorts(folder, { now = "2025-03-07T12:00:00Z", timeZone
       subscribe: isOnline.subscribe,
       set: isOnline.setState,
     },
+    notifier: createMemoryNotifier(),
     photoStore: null,
     secrets: createMemory(),
     sqlite: createSqlite(join(folder, "dayhue.db")),
