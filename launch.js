@@ -7,9 +7,10 @@ import { openJournal } from "./actions/openJournal";
 import { followBackup } from "./backup/followBackup";
 import { JournalStoreContext, createJournalStore } from "./context/journal";
 import { FONT_FILES } from "./design";
+import { followReminders } from "./notifications/followReminders";
 
 /** What reacts to changes for as long as the journal is open. */
-const FOLLOWERS = [followBackup];
+const FOLLOWERS = [followReminders, followBackup];
 
 /**
  * Starts Dayhue on `ports`, which are all that touches the device. `Frame` wraps the app.

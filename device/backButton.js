@@ -9,4 +9,5 @@ export const backButton = {
     });
     return () => subscription.remove();
   },
+  leaveApp: () => BackHandler.exitApp(),
 };

@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Image } from "expo-image";
+import { appSwitcher } from "./appSwitcher";
 import { backButton } from "./backButton";
+import { biometrics } from "./biometrics";
 import { clock } from "./clock";
 import { crypto } from "./crypto";
 import { documentPicker, shareSheet } from "./documents";
@@ -17,7 +19,9 @@ import { systemSettings } from "./systemSettings";
 
 /** A phone's ports. An entry adds `notifier` and `photoStore`. Capitalised ones are components. */
 export const devicePorts = {
+  appSwitcher,
   backButton,
+  biometrics,
   clock,
   crypto,
   DatePicker,

@@ -6,6 +6,9 @@ import { JournalClosed } from "../storage/database";
 
 const NOT_SAVED = "That could not be saved. Your phone may be out of space.";
 
+/** What to tell the person about an action that failed. */
+export const failureText = (error) => (error instanceof Refusal ? error.message : NOT_SAVED);
+
 /** `perform(action, ...args)` runs an action and tells of a failure. It gives `{ ok, value }`. */
 export function usePerform() {
   const journal = useJournal();
@@ -14,8 +17,7 @@ export function usePerform() {
       try {
         return { ok: true, value: await action(journal, ...args) };
       } catch (error) {
-        if (error instanceof Refusal) warn(error.message);
-        else if (!(error instanceof JournalClosed)) warn(NOT_SAVED);
+        if (!(error instanceof JournalClosed)) warn(failureText(error));
         return { ok: false, error };
       }
     },

@@ -6,30 +6,34 @@ import Share from "lucide-react-native/icons/share";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash";
+import { useStore } from "zustand";
 import { changeSettings } from "../../actions/settings";
-import { useSetting } from "../../context/journal";
+import { useJournal, useSetting } from "../../context/journal";
 import { usePerform } from "../../hooks/usePerform";
+import { LockRows } from "../lock";
 import { Page, PageHeader, Row, Rows } from "../ui";
 import { DailyReminderRow } from "./DailyReminderRow";
-import { ThemeRow } from "./ThemeRow";
+import { NotificationsOffRow } from "./NotificationsOffRow";
+import { ThemeSegments } from "./ThemeSegments";
 import { WeekStartRow } from "./WeekStartRow";
 
 export function SettingsPage() {
   const perform = usePerform();
+  const refusedCount = useStore(useJournal().refusedReminders);
   return (
     <Page header={<PageHeader back title="Settings" />}>
-      <Rows title="Theme">
-        <ThemeRow />
-      </Rows>
+      <ThemeSegments />
       <Rows title="Your days">
         <DailyReminderRow
           value={useSetting("reminderTime")}
           onChange={(reminderTime) => perform(changeSettings, { reminderTime })}
         />
+        {refusedCount > 0 && <NotificationsOffRow />}
         <WeekStartRow />
         <LinkRow icon={Tag} title="Tags" href="/settings/tags" />
         <LinkRow icon={MapPin} title="Places" href="/settings/places" />
       </Rows>
+      <LockRows />
       <Rows title="Your data">
         <LinkRow icon={Share} title="Export" href="/settings/export" />
         <LinkRow icon={Download} title="Restore" href="/restore" />

@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { JournalContext, useJournalStore, useSetting } from "../../context/journal";
 import { useOverlays } from "../../context/overlays";
+import { useReminderNews } from "../../hooks/useReminderNews";
+import { LockGate } from "../lock";
 import { outOfReach } from "../ui";
 import { OpeningFailure } from "./FailurePage";
 import { QuestionHost } from "./QuestionHost";
@@ -36,15 +38,26 @@ function OpenJournal() {
   return (
     <Themed choice={useSetting("theme")}>
       <GestureHandlerRootView>
-        <PortalProvider>
-          <UnderOverlays>
-            <RootStack />
-          </UnderOverlays>
-          <QuestionHost />
-        </PortalProvider>
-        <ToastHost />
+        <LockGate>
+          <Screens />
+        </LockGate>
       </GestureHandlerRootView>
     </Themed>
+  );
+}
+
+function Screens() {
+  useReminderNews();
+  return (
+    <>
+      <PortalProvider>
+        <UnderOverlays>
+          <RootStack />
+        </UnderOverlays>
+        <QuestionHost />
+      </PortalProvider>
+      <ToastHost />
+    </>
   );
 }
 

@@ -4,18 +4,26 @@ import { AccessibilityInfo, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster, toast } from "sonner-native";
 import { themedStyles, usePageWidths } from "../../context/appearance";
+import { useLock } from "../../context/lock";
 import { useNotice } from "../../context/toasts";
 import { radius, space } from "../../design";
 import { Button, Icon, Text } from "../ui";
 
 const ABOVE_THE_TABS = 72;
 
+const clearNotice = () => useNotice.setState({ notice: null });
+
 /** Draws the latest notice. The toast library loads with the first one, and not at start. */
 export function ToastHost() {
   const notice = useNotice((state) => state.notice);
+  const isLocked = useLock("isLocked");
   // A notice belongs to the journal that raised it.
-  useEffect(() => () => useNotice.setState({ notice: null }), []);
-  return notice && <Toasts notice={notice} />;
+  useEffect(() => clearNotice, []);
+  // Locking ends the last one. One that is raised under the lock waits, unspoken.
+  useEffect(() => {
+    if (isLocked) clearNotice();
+  }, [isLocked]);
+  return notice && !isLocked && <Toasts notice={notice} />;
 }
 
 function Toasts({ notice }) {

@@ -1,8 +1,8 @@
 import { Portal } from "@gorhom/portal";
-import { useEffect, useEffectEvent, useId } from "react";
+import { useEffect, useId } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { usePorts } from "../../context/journal";
 import { stackOverlay, useOverlays } from "../../context/overlays";
+import { useBackButton } from "../../hooks/useBackButton";
 
 /**
  * Draws above every screen while it is mounted, but inside the tree and so under the lock.
@@ -10,15 +10,13 @@ import { stackOverlay, useOverlays } from "../../context/overlays";
  */
 export function Overlay({ label, role = "dialog", onClose, children }) {
   const id = useId();
-  const { backButton } = usePorts();
   const isCovered = useOverlays(({ stack }) => stack.includes(id) && stack.at(-1) !== id);
-  const close = useEffectEvent(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     return stackOverlay(id);
   }, [id]);
-  useEffect(() => backButton.take(() => close()), [backButton]);
+  useBackButton(onClose);
 
   return (
     <Portal>

@@ -7,6 +7,7 @@ import { controls } from "../controls";
 import { documentPicker, shareSheet } from "./documents";
 import { files } from "./files";
 import { Image } from "./Image";
+import { appSwitcher, biometrics } from "./lock";
 import { createMemoryNotifier } from "./memoryNotifier";
 import { createMemoryPhotoStore } from "./memoryPhotoStore";
 import { DatePicker, TimePicker } from "./pickers";
@@ -15,7 +16,9 @@ import { backButton, haptics, isOnline, locale, network, secrets, systemSettings
 
 /** The ports in a browser: the phone's own where they work there, and stand-ins where not. */
 export const browserPorts = {
+  appSwitcher,
   backButton,
+  biometrics,
   clock,
   crypto,
   DatePicker,

@@ -10,6 +10,7 @@ export const backButton = {
     backTakers.push(handle);
     return () => void backTakers.splice(backTakers.indexOf(handle), 1);
   },
+  leaveApp: () => console.info("A phone would go to its home screen."),
 };
 
 export const haptics = { tap() {} };

@@ -1,0 +1,1 @@
+export { AppLockPage as default } from "../../../components/lock";

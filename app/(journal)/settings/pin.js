@@ -1,0 +1,1 @@
+export { ChangePinPage as default } from "../../../components/lock";

@@ -1,0 +1,71 @@
+import { useState } from "react";
+import { provePin, turnLockOff } from "../../actions/lock";
+import { useJournal, useSetting } from "../../context/journal";
+import { announce } from "../../context/toasts";
+import { goBack } from "../../hooks/navigation";
+import { useBiometricsName } from "../../hooks/useBiometricsName";
+import { useNewPin } from "../../hooks/useNewPin";
+import { useSecondsBlocked } from "../../hooks/useSecondsBlocked";
+import { Button, NotFoundPage, Page, PageHeader } from "../ui";
+import { PinPad } from "./PinPad";
+import { NEW_PIN } from "./PinRecovery";
+
+/** Turns the lock on if it is off, and off if it is on. */
+export function AppLockPage() {
+  // As it was on opening, so that the page holds still while it leaves.
+  const [wasOn] = useState(useSetting("lockEnabled"));
+  const newPin = useNewPin("Choose a PIN", () => finish("App Lock is on."));
+  const currentPin = useCurrentPin({
+    hint: "This turns App Lock off.",
+    action: turnLockOff,
+    onDone: () => finish("App Lock is off."),
+  });
+  return (
+    <Page header={<PageHeader back title="App Lock" />}>
+      <PinPad {...(wasOn ? currentPin : newPin)} />
+    </Page>
+  );
+}
+
+export function ChangePinPage() {
+  const { biometrics } = useJournal().ports;
+  const biometricsName = useBiometricsName();
+  const [isOwner, setIsOwner] = useState(false);
+  const newPin = useNewPin(NEW_PIN, () => finish("Your PIN is changed."));
+  const currentPin = useCurrentPin({
+    hint: "First, the one you use now.",
+    action: provePin,
+    onDone: () => setIsOwner(true),
+  });
+
+  if (!useSetting("lockEnabled")) return <NotFoundPage />;
+  return (
+    <Page header={<PageHeader back title="Change PIN" />}>
+      <PinPad {...(isOwner ? newPin : currentPin)}>
+        {!isOwner && biometricsName && (
+          <Button
+            kind="quiet"
+            title={`Forgot it? Use ${biometricsName}`}
+            onPress={() => biometrics.recognise(NEW_PIN).then(setIsOwner)}
+          />
+        )}
+      </PinPad>
+    </Page>
+  );
+}
+
+/** The props of a PIN pad that hands the current PIN to `action`. */
+function useCurrentPin({ hint, action, onDone }) {
+  const journal = useJournal();
+  return {
+    title: "Enter your PIN",
+    hint,
+    secondsBlocked: useSecondsBlocked(),
+    onPin: (pin) => action(journal, pin).then(onDone),
+  };
+}
+
+function finish(message) {
+  goBack();
+  announce(message);
+}
