@@ -4,13 +4,14 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { Fragment } from "react";
 import { openJournal } from "./actions/openJournal";
+import { followPhotoFiles } from "./actions/photoUpkeep";
 import { followBackup } from "./backup/followBackup";
 import { JournalStoreContext, createJournalStore } from "./context/journal";
 import { FONT_FILES } from "./design";
 import { followReminders } from "./notifications/followReminders";
 
 /** What reacts to changes for as long as the journal is open. */
-const FOLLOWERS = [followReminders, followBackup];
+const FOLLOWERS = [followReminders, followBackup, followPhotoFiles];
 
 /**
  * Starts Dayhue on `ports`, which are all that touches the device. `Frame` wraps the app.

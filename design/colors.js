@@ -38,6 +38,9 @@ export const THEMES = {
   light: { scheme: "light", colors: light },
 };
 
+/** For a mark that lies on a photo, in either theme. */
+export const ON_PHOTO = { ground: "#000000A6", ink: "#FFFFFF" };
+
 /** A six-digit colour at an opacity from 0 to 1. */
 export const faded = (color, opacity) =>
   color +

@@ -3,16 +3,20 @@ import { Image } from "expo-image";
 import { appSwitcher } from "./appSwitcher";
 import { backButton } from "./backButton";
 import { biometrics } from "./biometrics";
+import { Viewfinder, camera } from "./camera";
 import { clock } from "./clock";
 import { crypto } from "./crypto";
 import { documentPicker, shareSheet } from "./documents";
 import { files } from "./files";
 import { haptics } from "./haptics";
 import { imageCache } from "./imageCache";
+import { images } from "./images";
 import { lifecycle } from "./lifecycle";
 import { locale } from "./locale";
 import { network } from "./network";
+import { photoLibrary } from "./photoLibrary";
 import { DatePicker, TimePicker } from "./pickers";
+import { position } from "./position";
 import { secrets } from "./secrets";
 import { sqlite } from "./sqlite";
 import { systemSettings } from "./systemSettings";
@@ -22,6 +26,7 @@ export const devicePorts = {
   appSwitcher,
   backButton,
   biometrics,
+  camera,
   clock,
   crypto,
   DatePicker,
@@ -30,13 +35,17 @@ export const devicePorts = {
   haptics,
   Image,
   imageCache,
+  images,
   keyValue: AsyncStorage,
   lifecycle,
   locale,
   network,
+  photoLibrary,
+  position,
   secrets,
   shareSheet,
   sqlite,
   systemSettings,
   TimePicker,
+  Viewfinder,
 };

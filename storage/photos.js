@@ -26,6 +26,20 @@ export const photosQuery = (range) => ({
   read: (db) => readPhotos(db, range),
 });
 
+/** Every photo, newest day first, with only what it takes to draw one. */
+export const albumQuery = {
+  key: "album",
+  tables: ["photos"],
+  read: (db) =>
+    db.json(
+      `SELECT json_group_array(
+         json_object('id', id, 'entryDate', entryDate, 'takenAt', takenAt,
+           'backupState', backupState, 'missing', missing)
+         ORDER BY entryDate DESC, rowid)
+       FROM photos`,
+    ),
+};
+
 export async function readPhotos(db, range) {
   const rows = await db.all(
     `SELECT ${PHOTOS.columns} FROM photos WHERE entryDate BETWEEN ? AND ?
@@ -39,3 +53,15 @@ export async function putPhotos(tx, photos) {
   await upsertRows(tx, PHOTOS, photos);
   tx.touch("photos", photos.length === 1 ? photos[0].entryDate : null);
 }
+
+export async function deletePhoto(tx, { id, entryDate }) {
+  await tx.run("DELETE FROM photos WHERE id = ?", [id]);
+  tx.touch("photos", entryDate);
+}
+
+export const pathsWithoutPhoto = (db, paths) =>
+  db.json(
+    `SELECT json_group_array(value) FROM json_each(?)
+     WHERE value NOT IN (SELECT localUri FROM photos)`,
+    [JSON.stringify(paths)],
+  );

@@ -14,6 +14,12 @@ const PALETTES = [
 /** JPEG blobs of hills under a sun, painted on a browser's canvas. */
 export const paintLandscapes = () => Promise.all(PALETTES.map(paint));
 
+/** One of endlessly many, chosen by a number from 0 up to 1. */
+export function paintLandscape(choice) {
+  const index = choice * PALETTES.length;
+  return paint(PALETTES[Math.floor(index)], index);
+}
+
 function paint([sky, ...hills], index) {
   const { width, height } = LANDSCAPE;
   const canvas = new OffscreenCanvas(width, height);

@@ -4,13 +4,17 @@ import { crypto } from "../../device/crypto";
 import { imageCache } from "../../device/imageCache";
 import { lifecycle } from "../../device/lifecycle";
 import { controls } from "../controls";
+import { Viewfinder, camera } from "./camera";
 import { documentPicker, shareSheet } from "./documents";
 import { files } from "./files";
 import { Image } from "./Image";
+import { images } from "./images";
 import { appSwitcher, biometrics } from "./lock";
 import { createMemoryNotifier } from "./memoryNotifier";
 import { createMemoryPhotoStore } from "./memoryPhotoStore";
+import { photoLibrary } from "./photoLibrary";
 import { DatePicker, TimePicker } from "./pickers";
+import { position } from "./position";
 import { sqlite } from "./sqlite";
 import { backButton, haptics, isOnline, locale, network, secrets, systemSettings } from "./system";
 
@@ -19,6 +23,7 @@ export const browserPorts = {
   appSwitcher,
   backButton,
   biometrics,
+  camera,
   clock,
   crypto,
   DatePicker,
@@ -27,15 +32,19 @@ export const browserPorts = {
   haptics,
   Image,
   imageCache,
+  images,
   keyValue: AsyncStorage,
   lifecycle,
   locale,
   network,
   notifier: createMemoryNotifier(() => controls.getState().notifications === "granted"),
+  photoLibrary,
   photoStore: createMemoryPhotoStore(() => (isOnline() ? controls.getState().backup : "offline")),
+  position,
   secrets,
   shareSheet,
   sqlite,
   systemSettings,
   TimePicker,
+  Viewfinder,
 };

@@ -1,0 +1,98 @@
+import { requireDate } from "../domain/entries/entry";
+import { rangeOfDate } from "../domain/periods";
+import { photoPathOf } from "../domain/photos/paths";
+import {
+  JPEG_QUALITY,
+  LARGEST_PICTURE_MB,
+  MOST_PHOTOS_A_DAY,
+  storedSizeOf,
+} from "../domain/photos/picture";
+import { writeEntryFields } from "../storage/entries";
+import { deletePhoto, putPhotos, readPhotos } from "../storage/photos";
+
+/**
+ * Adds pictures to a day one by one, and removes the cache's copies of them. Resolves to the
+ * `{ name, reason }` of those left out. `onProgress` gets the number dealt with so far.
+ */
+export async function addPhotos(journal, date, pictures, { onProgress, signal } = {}) {
+  const leftOut = [];
+  try {
+    requireDate(date);
+    for (const [index, picture] of pictures.entries()) {
+      if (signal?.aborted) break;
+      onProgress?.(index);
+      const reason = await addPhoto(journal, date, picture);
+      if (reason) leftOut.push({ name: picture.name, reason });
+    }
+  } finally {
+    await Promise.allSettled(pictures.map(({ uri }) => journal.ports.files.remove(uri)));
+  }
+  return leftOut;
+}
+
+/** Resolves to the reason why not, if the picture was not added. */
+async function addPhoto(journal, date, { uri, takenAt }) {
+  const { database, settings } = journal;
+  const others = await database.read((db) => readPhotos(db, rangeOfDate(date)));
+  if (others.length >= MOST_PHOTOS_A_DAY) return "noRoom";
+
+  const contentHash = await hashOfPicture(journal.ports, uri);
+  if (contentHash === null) return "tooLarge";
+  if (others.some((other) => other.contentHash === contentHash && !other.missing))
+    return "repeated";
+
+  const file = await storePhotoFile(journal, uri);
+  if (file === null) return "unreadable";
+  try {
+    await database.write(async (tx) => {
+      const backupState = settings.getState().photoBackup ? "pending" : "none";
+      const fields = { entryDate: date, takenAt, contentHash, backupState, missing: false };
+      await writeEntryFields(tx, date, {});
+      await putPhotos(tx, [{ ...file, ...fields, createdAt: tx.now }]);
+    });
+  } catch (error) {
+    await discardPhotoFiles(journal, [file]);
+    throw error;
+  }
+}
+
+/** Null for a file too large to take into memory. */
+async function hashOfPicture({ files, crypto }, uri) {
+  const reader = await files.openReader(uri);
+  try {
+    if (reader.size > LARGEST_PICTURE_MB * 1e6) return null;
+    return await crypto.sha256(await reader.read(0, reader.size));
+  } finally {
+    await reader.close();
+  }
+}
+
+/**
+ * Makes a JPEG in the photo folder of any image file: upright, no larger than is kept, and with no
+ * tags. Resolves to its `{ id, localUri, width, height }`, or to null if the file is no image.
+ */
+export async function storePhotoFile({ ports: { crypto, files, images } }, uri) {
+  const image = await images.open(uri).catch(() => null);
+  if (image === null) return null;
+  try {
+    const id = crypto.newId();
+    const localUri = photoPathOf(id);
+    const size = storedSizeOf(image);
+    await files.move(await image.saveAsJpeg(size, JPEG_QUALITY), files.documentUri(localUri));
+    return { id, localUri, ...size };
+  } finally {
+    image.release();
+  }
+}
+
+export async function removePhoto(journal, photo) {
+  await journal.database.write((tx) => deletePhoto(tx, photo));
+  await discardPhotoFiles(journal, [photo]);
+}
+
+/** For after their rows are gone. It never fails: a file that stays is swept up later. */
+export async function discardPhotoFiles({ ports: { files } }, photos) {
+  await Promise.allSettled(
+    photos.map(({ id }) => files.remove(files.documentUri(photoPathOf(id)))),
+  );
+}

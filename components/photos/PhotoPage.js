@@ -1,0 +1,85 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Trash from "lucide-react-native/icons/trash";
+import { StyleSheet, View } from "react-native";
+import { useDateFormats, usePorts, useToday } from "../../context/journal";
+import { space } from "../../design";
+import { momentOf } from "../../domain/photos/picture";
+import { BACKUP_WORDS } from "../../domain/photos/words";
+import { withThousands } from "../../domain/text";
+import { openDay } from "../../hooks/navigation";
+import { usePhotoViewer } from "../../hooks/usePhotoViewer";
+import { Button, NotFoundPage, PageHeader, RoundButton } from "../ui";
+import { Darkroom } from "./Darkroom";
+import { PhotoImage } from "./PhotoImage";
+
+export function PhotoPage() {
+  const { photos, photo, index, isUnknown, show, remove } = usePhotoViewer();
+  const { clock } = usePorts();
+  const formats = useDateFormats();
+  const today = useToday();
+  if (!photo) return isUnknown ? <NotFoundPage /> : <Darkroom />;
+
+  function takenText() {
+    const { date, time } = momentOf(photo.takenAt, clock.timeZone());
+    return date === photo.entryDate
+      ? formats.time(time)
+      : `Taken ${formats.nearby(date, today, "short")}`;
+  }
+
+  const facts = [
+    `${withThousands(index + 1)} of ${withThousands(photos.length)}`,
+    photo.takenAt && takenText(),
+    BACKUP_WORDS[photo.backupState],
+  ];
+  const header = (
+    <PageHeader
+      back
+      title={formats.nearby(photo.entryDate, today)}
+      subtitle={facts.filter(Boolean).join(" · ")}
+    >
+      <RoundButton icon={Trash} label="Remove photo" onPress={remove} />
+    </PageHeader>
+  );
+  const footer = (
+    <View style={styles.footer}>
+      <RoundButton
+        icon={ChevronLeft}
+        label="Previous photo"
+        disabled={index === 0}
+        onPress={() => show(index - 1)}
+      />
+      <Button
+        kind="second"
+        shape="pill"
+        icon={CalendarDays}
+        title="Open day"
+        onPress={() => openDay(photo.entryDate)}
+        style={styles.day}
+      />
+      <RoundButton
+        icon={ChevronRight}
+        label="Next photo"
+        disabled={index === photos.length - 1}
+        onPress={() => show(index + 1)}
+      />
+    </View>
+  );
+
+  return (
+    <Darkroom header={header} footer={footer}>
+      <PhotoImage full photo={photo} />
+    </Darkroom>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: space.sm,
+    justifyContent: "space-between",
+  },
+  day: { flexShrink: 1 },
+});

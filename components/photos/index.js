@@ -1,0 +1,6 @@
+export { CameraPage } from "./CameraPage";
+export { DayPhotos } from "./DayPhotos";
+export { EntryPhotos } from "./EntryPhotos";
+export { PhotoPage } from "./PhotoPage";
+export { PhotosPage } from "./PhotosPage";
+export { PhotoThumbnail } from "./PhotoThumbnail";

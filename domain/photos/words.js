@@ -1,0 +1,30 @@
+import { LARGEST_PICTURE_MB, MOST_PHOTOS_A_DAY } from "./picture";
+
+const MOST_NAMED = 5;
+
+const REASONS = {
+  unreadable: (names) => `Dayhue could not read ${names}.`,
+  tooLarge: (names) => `Too large, at over ${LARGEST_PICTURE_MB} MB: ${names}.`,
+  repeated: (names) => `This day already has ${names}.`,
+  noRoom: (names) => `A day holds ${MOST_PHOTOS_A_DAY} photos, so there is no room for ${names}.`,
+};
+
+/** Says which pictures were not added and why, from their `{ name, reason }`. */
+export const leftOutText = (leftOut) =>
+  Object.entries(REASONS)
+    .flatMap(([reason, say]) => {
+      const names = leftOut.filter((one) => one.reason === reason).map(({ name }) => name);
+      return names.length > 0 ? say(listed(names)) : [];
+    })
+    .join(" ");
+
+function listed(names) {
+  const others = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).join(", ") + (others > 0 ? ` and ${others} more` : "");
+}
+
+export const BACKUP_WORDS = {
+  pending: "Backup pending",
+  uploaded: "Backed up",
+  failed: "Backup failed, will try again",
+};

@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { removePhoto } from "../actions/photos";
+import { confirm } from "../context/overlays";
+import { albumQuery } from "../storage/photos";
+import { goBack } from "./navigation";
+import { useLiveQuery } from "./useLiveQuery";
+import { usePerform } from "./usePerform";
+
+/** Every photo, and the `index` of the one in view, which starts as the route's. */
+export function usePhotoViewer() {
+  const perform = usePerform();
+  const photos = useLiveQuery(albumQuery);
+  const [shownId, setShownId] = useState(useLocalSearchParams().id);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const index = photos?.findIndex(({ id }) => id === shownId);
+  const photo = photos?.[index];
+
+  return {
+    photos,
+    photo,
+    index,
+    isUnknown: index === -1 && !isRemoving,
+    show: (next) => setShownId(photos[next].id),
+    async remove() {
+      const where =
+        photo.backupState === "uploaded" ? "your journal and its backup" : "your journal";
+      const agreed = await confirm({
+        title: "Remove this photo?",
+        message: `It will be gone from ${where} for good. Your phone’s library is not touched.`,
+        action: "Remove",
+        danger: true,
+      });
+      if (!agreed) return;
+      setIsRemoving(true);
+      if ((await perform(removePhoto, photo)).ok) goBack();
+      else setIsRemoving(false);
+    },
+  };
+}
