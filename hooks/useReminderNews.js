@@ -11,7 +11,9 @@ export function useReminderNews() {
     () =>
       ports.notifier.onTap((date) => {
         // Today goes by no date, so that it still moves on at midnight.
-        router.dismissTo(date < ports.clock.today() ? `/?date=${date}` : "/");
+        const href = date < ports.clock.today() ? `/?date=${date}` : "/";
+        if (router.canDismiss()) router.dismissTo(href);
+        else router.navigate(href);
       }),
     [ports],
   );

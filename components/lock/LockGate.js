@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { usePorts, useSetting } from "../../context/journal";
 import { useLock } from "../../context/lock";
@@ -24,7 +24,10 @@ export function LockGate({ children }) {
 
   return (
     <View style={styles.fill}>
-      <View {...outOfReach(isHidden)} style={[styles.fill, isHidden && styles.hidden]}>
+      <View
+        {...outOfReach(isHidden)}
+        style={[styles.fill, isHidden && styles.hidden, isLocked && styles.locked]}
+      >
         {hasOpened && children}
       </View>
       {isHidden && (
@@ -38,8 +41,9 @@ export function LockGate({ children }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  // With `display: "none"`, iOS would drop the native views, and the editor's page with them.
   hidden: { opacity: 0, visibility: "hidden" },
+  // On Android only this keeps a real keyboard out. iOS would drop the native views for it.
+  locked: { display: Platform.OS === "android" ? "none" : "flex" },
   cover: { backgroundColor: colors.page },
   centred: { alignItems: "center", justifyContent: "center" },
 }));

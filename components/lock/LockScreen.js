@@ -5,7 +5,7 @@ import { useLock } from "../../context/lock";
 import { useBackButton } from "../../hooks/useBackButton";
 import { usePerform } from "../../hooks/usePerform";
 import { useSecondsBlocked } from "../../hooks/useSecondsBlocked";
-import { Button, Mark, Page } from "../ui";
+import { Button, Page } from "../ui";
 import { BiometricsKey } from "./Keypad";
 import { PinPad } from "./PinPad";
 import { PinRecovery } from "./PinRecovery";
@@ -33,7 +33,7 @@ export function LockScreen() {
   return (
     <Page>
       <PinPad
-        lead={<Mark size={40} />}
+        isLockScreen
         title="Enter your PIN"
         hint="Dayhue is locked."
         secondsBlocked={secondsBlocked}

@@ -5,17 +5,18 @@ import { radius, space } from "../../design";
 import { PIN_LENGTH } from "../../domain/lock";
 
 /**
- * A dot for each digit, over an unseen text box. The box lets a real keyboard type the PIN, and
- * takes the keyboard from any screen under the lock.
+ * A dot for each digit, over an unseen text box. The box lets a real keyboard type the PIN. With
+ * `holdsKeyboard` it takes the keyboard back from any screen under the lock.
  */
-export function PinDots({ digits, filled, isRefused, onChange }) {
+export function PinDots({ digits, filled, isRefused, holdsKeyboard, onChange }) {
   const styles = useStyles();
   const box = useRef(null);
 
   useEffect(() => {
+    if (!holdsKeyboard) return;
     const subscription = Keyboard.addListener("keyboardDidShow", () => box.current.focus());
     return () => subscription.remove();
-  }, []);
+  }, [holdsKeyboard]);
 
   return (
     <View>

@@ -4,12 +4,21 @@ import { TOO_MANY_TRIES } from "../../actions/lock";
 import { space } from "../../design";
 import { counted } from "../../domain/text";
 import { usePinEntry } from "../../hooks/usePinEntry";
-import { Text } from "../ui";
+import { Mark, Text } from "../ui";
 import { Keypad } from "./Keypad";
 import { PinDots } from "./PinDots";
 
 /** Fills a page, and calls `onPin` on the last digit. A `note` or the children go under the keys. */
-export function PinPad({ lead, title, hint, note, secondsBlocked, cornerKey, onPin, children }) {
+export function PinPad({
+  isLockScreen,
+  title,
+  hint,
+  note,
+  secondsBlocked,
+  cornerKey,
+  onPin,
+  children,
+}) {
   const { digits, type, problem, filled } = usePinEntry(onPin);
   const isBlocked = secondsBlocked > 0;
   const warning = isBlocked ? TOO_MANY_TRIES : problem !== TOO_MANY_TRIES && problem;
@@ -20,8 +29,12 @@ export function PinPad({ lead, title, hint, note, secondsBlocked, cornerKey, onP
   return (
     <View style={styles.pad}>
       <View style={styles.words}>
-        {lead && <View style={styles.lead}>{lead}</View>}
-        <Text variant="title" role="heading" aria-level={lead ? 1 : 2} centered>
+        {isLockScreen && (
+          <View style={styles.mark}>
+            <Mark size={40} />
+          </View>
+        )}
+        <Text variant="title" role="heading" aria-level={isLockScreen ? 1 : 2} centered>
           {title}
         </Text>
         <Text tone={warning ? "danger" : "second"} centered>
@@ -33,7 +46,13 @@ export function PinPad({ lead, title, hint, note, secondsBlocked, cornerKey, onP
               Try again in {counted(secondsBlocked, "second")}
             </Text>
           ) : (
-            <PinDots digits={digits} filled={filled} isRefused={Boolean(warning)} onChange={type} />
+            <PinDots
+              holdsKeyboard={isLockScreen}
+              digits={digits}
+              filled={filled}
+              isRefused={Boolean(warning)}
+              onChange={type}
+            />
           )}
         </View>
       </View>
@@ -53,7 +72,7 @@ export function PinPad({ lead, title, hint, note, secondsBlocked, cornerKey, onP
 const styles = StyleSheet.create({
   pad: { alignItems: "center", flexGrow: 1, gap: space.md, justifyContent: "center" },
   words: { alignItems: "center", flexGrow: 1, gap: space.xs, justifyContent: "center" },
-  lead: { marginBottom: space.md, marginTop: space.base },
+  mark: { marginBottom: space.md, marginTop: space.base },
   progress: { justifyContent: "center", minHeight: space.huge },
   foot: { justifyContent: "center", maxWidth: 320, minHeight: 52 },
 });

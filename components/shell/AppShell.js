@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { JournalContext, useJournalStore, useSetting } from "../../context/journal";
 import { useOverlays } from "../../context/overlays";
-import { useReminderNews } from "../../hooks/useReminderNews";
 import { LockGate } from "../lock";
 import { outOfReach } from "../ui";
 import { OpeningFailure } from "./FailurePage";
@@ -39,25 +38,16 @@ function OpenJournal() {
     <Themed choice={useSetting("theme")}>
       <GestureHandlerRootView>
         <LockGate>
-          <Screens />
+          <PortalProvider>
+            <UnderOverlays>
+              <RootStack />
+            </UnderOverlays>
+            <QuestionHost />
+          </PortalProvider>
+          <ToastHost />
         </LockGate>
       </GestureHandlerRootView>
     </Themed>
-  );
-}
-
-function Screens() {
-  useReminderNews();
-  return (
-    <>
-      <PortalProvider>
-        <UnderOverlays>
-          <RootStack />
-        </UnderOverlays>
-        <QuestionHost />
-      </PortalProvider>
-      <ToastHost />
-    </>
   );
 }
 

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles, useAppearance } from "../../context/appearance";
 import { radius, space, type } from "../../design";
+import { useReminderNews } from "../../hooks/useReminderNews";
 import { Icon } from "../ui";
 
 const BAR_HEIGHT = 60;
@@ -24,6 +25,8 @@ const TABS = [
 ];
 
 export function JournalTabs() {
+  // The tabs lie under every screen of the journal, so they are always there to hear it.
+  useReminderNews();
   const styles = useStyles();
   const { colors } = useAppearance();
   const screenOptions = {
