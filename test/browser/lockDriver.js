@@ -12,3 +12,16 @@ export async function turnLockOn(app, page) {
   await typePin(app);
   await expect(appLock).toBeChecked();
 }
+
+export async function stayAway(app, page, seconds) {
+  await app.leave();
+  await page.clock.fastForward(seconds * 1000);
+  await app.comeBack();
+}
+
+/** Waits for the plan, and gives the function that taps its first reminder. */
+export async function firstReminder(page) {
+  const found = await page.waitForFunction(() => window.dayhueDev?.reminders()[0]);
+  const reminder = await found.jsonValue();
+  return () => page.evaluate((one) => window.dayhueDev.tapReminder(one), reminder);
+}
