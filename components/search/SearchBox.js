@@ -1,0 +1,53 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import X from "lucide-react-native/icons/x";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { TARGET, radius, space } from "../../design";
+import { LONGEST_SEARCH } from "../../domain/search/filters";
+import { goBack } from "../../hooks/navigation";
+import { RoundButton, TextBox } from "../ui";
+
+export function SearchBox({ text, autoFocus, onChange }) {
+  const box = useRef(null);
+
+  function clear() {
+    onChange("");
+    box.current.focus();
+  }
+
+  return (
+    <View style={styles.line}>
+      <RoundButton icon={ChevronLeft} label="Back" onPress={goBack} />
+      <TextBox
+        ref={box}
+        label="Search your notes"
+        placeholder="Search your notes"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        enterKeyHint="search"
+        maxLength={LONGEST_SEARCH}
+        value={text}
+        onChange={onChange}
+        style={[styles.box, text !== "" && styles.clearable]}
+      />
+      {text !== "" && (
+        <RoundButton
+          bare
+          icon={X}
+          tone="second"
+          label="Clear search"
+          onPress={clear}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: "center", flexDirection: "row", gap: space.sm },
+  box: { borderRadius: radius.pill, flex: 1, minHeight: TARGET, paddingLeft: space.base },
+  clearable: { paddingRight: TARGET },
+  clear: { position: "absolute", right: 0 },
+});

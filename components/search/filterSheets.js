@@ -1,0 +1,137 @@
+// Each takes the `filters`, and calls `onChange` with those that change. The rest is its Sheet's.
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Tag from "lucide-react-native/icons/tag";
+import { useState } from "react";
+import { MOODS, spokenRating } from "../../constants/moods";
+import { useSetting, useToday } from "../../context/journal";
+import { placeName } from "../../domain/places/place";
+import { spansAround } from "../../domain/search/spans";
+import { foldForSearch } from "../../domain/text";
+import { Chip, Chips, DateRow, EmptyNotice, Rows, Sheet, TextBox } from "../ui";
+
+const MOST_AT_A_GLANCE = 16;
+
+const toggled = (list, item) =>
+  list.includes(item) ? list.filter((one) => one !== item) : [...list, item];
+
+export function TagFilterSheet({ filters: { tagIds }, tags, onChange, ...sheet }) {
+  const chips = tags.map(({ id, name, color }) => ({
+    id,
+    title: name,
+    dot: color,
+    checked: tagIds.includes(id),
+    onPress: () => onChange({ tagIds: toggled(tagIds, id) }),
+  }));
+  return (
+    <ChipSheet {...sheet} chips={chips} finder="Find a tag">
+      <EmptyNotice
+        icon={Tag}
+        title="No tags yet"
+        message="Tag a day as you write, and find it by that tag here."
+      />
+    </ChipSheet>
+  );
+}
+
+export function PlaceFilterSheet({ filters: { locationId }, locations, onChange, ...sheet }) {
+  const chips = locations.map((place) => ({
+    id: place.id,
+    title: placeName(place),
+    icon: MapPin,
+    checked: place.id === locationId,
+    onPress: () => onChange({ locationId: place.id === locationId ? null : place.id }),
+  }));
+  return (
+    <ChipSheet {...sheet} chips={chips} finder="Find a place">
+      <EmptyNotice
+        icon={MapPin}
+        title="No places yet"
+        message="Give a day a place as you write, and find it by that place here."
+      />
+    </ChipSheet>
+  );
+}
+
+export function RatingFilterSheet({ filters: { ratings }, onChange, ...sheet }) {
+  const chips = MOODS.map(({ rating, word, color }) => ({
+    id: rating,
+    title: `${rating} · ${word}`,
+    label: spokenRating(rating),
+    dot: color,
+    checked: ratings.includes(rating),
+    onPress: () => onChange({ ratings: toggled(ratings, rating) }),
+  }));
+  return <ChipSheet {...sheet} chips={chips} />;
+}
+
+export function DatesFilterSheet({ filters: { from, to }, onChange, ...sheet }) {
+  const today = useToday();
+  return (
+    <Sheet {...sheet}>
+      <Chips>
+        {spansAround(today, useSetting("weekStart")).map(({ title, ...span }) => {
+          const checked = span.from === from && span.to === to;
+          const choose = () => onChange(checked ? { from: null, to: null } : span);
+          return <Chip key={title} title={title} checked={checked} onPress={choose} />;
+        })}
+      </Chips>
+      <Rows>
+        <DateRow
+          title="From"
+          value={from}
+          suggested={to ?? today}
+          latest={to ?? undefined}
+          emptyText="Any day"
+          clearTitle="Any day"
+          onChange={(date) => onChange({ from: date })}
+        />
+        <DateRow
+          title="Until"
+          value={to}
+          suggested={from > today ? from : today}
+          earliest={from ?? undefined}
+          emptyText="Any day"
+          clearTitle="Any day"
+          onChange={(date) => onChange({ to: date })}
+        />
+      </Rows>
+    </Sheet>
+  );
+}
+
+/** Many chips get a text box, named `finder`. The children stand in when there are none. */
+function ChipSheet({ chips, finder, children, ...sheet }) {
+  const hasMany = chips.length > MOST_AT_A_GLANCE;
+  return (
+    <Sheet {...sheet} tall={hasMany}>
+      {chips.length === 0 ? children : <FoundChips chips={chips} finder={hasMany && finder} />}
+    </Sheet>
+  );
+}
+
+function FoundChips({ chips, finder }) {
+  const [text, setText] = useState("");
+  const wanted = foldForSearch(text.trim());
+  return (
+    <>
+      {finder && (
+        <TextBox
+          as={BottomSheetTextInput}
+          label={finder}
+          placeholder={finder}
+          autoCapitalize="none"
+          value={text}
+          onChange={setText}
+        />
+      )}
+      <Chips>
+        {chips
+          .filter(({ title }) => foldForSearch(title).includes(wanted))
+          .map(({ id, ...chip }) => (
+            <Chip key={id} {...chip} />
+          ))}
+      </Chips>
+    </>
+  );
+}

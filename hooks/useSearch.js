@@ -1,0 +1,36 @@
+import { useCallback, useState } from "react";
+import { useToday } from "../context/journal";
+import { withChanges } from "../domain/search/filters";
+import { describeFilters } from "../domain/search/words";
+import { filterChoicesQuery, searchQuery } from "../storage/search";
+import { useCalendarWords } from "./useCalendarWords";
+import { useLastRead } from "./useLastRead";
+import { useLiveQuery } from "./useLiveQuery";
+
+const PAGE = 10;
+
+/**
+ * A search that starts from a link's filters. `results` stay as they were until the next are read,
+ * and hold previews only around the row that `lookAt` was last given. `active` names the filters.
+ */
+export function useSearch(linkedFilters) {
+  const [filters, setFilters] = useState(linkedFilters);
+  const [page, setPage] = useState(0);
+  const { formats, weekStart } = useCalendarWords();
+  const today = useToday();
+  const rows = { start: Math.max(0, page - 1) * PAGE, end: (page + 3) * PAGE };
+  const choices = useLiveQuery(filterChoicesQuery);
+  const results = useLastRead(useLiveQuery(searchQuery(filters, { today, weekStart }, rows)));
+
+  return {
+    filters,
+    choices,
+    results,
+    active: choices && describeFilters(filters, { ...choices, formats, today }),
+    change: useCallback((changes) => {
+      setFilters((current) => withChanges(current, changes));
+      setPage(0);
+    }, []),
+    lookAt: useCallback((index) => setPage(Math.floor(index / PAGE)), []),
+  };
+}
