@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from "expo-router";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import { useEffect, useRef, useState } from "react";
+import { useDateFormats } from "../../context/journal";
+import { FIRST_DATE, LAST_DATE, isDate } from "../../domain/days";
+import { hasContent } from "../../domain/entries/entry";
+import { distanceText } from "../../domain/memories";
+import { openEditor } from "../../hooks/navigation";
+import { useDay } from "../../hooks/useDay";
+import { Button, DateDialog, NotFoundPage, Page, PageHeader, Pager, RoundButton } from "../ui";
+import { DayContents } from "./DayContents";
+
+export function DayPage() {
+  const { date } = useLocalSearchParams();
+  return isDate(date) ? <Day date={date} /> : <NotFoundPage />;
+}
+
+function Day({ date }) {
+  const { entry, today, showDate, step, toggleBookmark, rate } = useDay(date);
+  const formats = useDateFormats();
+  const [isPicking, setIsPicking] = useState(false);
+  const scrollRef = useRef(null);
+  const isBookmarked = Boolean(entry?.bookmarked);
+  // After a flight west, a day that is already written can lie ahead.
+  const canEdit = date <= today || isBookmarked || Boolean(entry && hasContent(entry));
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [date]);
+
+  const header = (
+    <>
+      <PageHeader back title={distanceText(date, today)}>
+        {canEdit && (
+          <>
+            <RoundButton
+              role="checkbox"
+              aria-checked={isBookmarked}
+              icon={Bookmark}
+              filled={isBookmarked}
+              label="Bookmark"
+              onPress={toggleBookmark}
+            />
+            <Button shape="pill" title="Edit" onPress={() => openEditor(date)} />
+          </>
+        )}
+      </PageHeader>
+      <Pager
+        unit="day"
+        title={formats.nearby(date, today, "long")}
+        hasPrevious={date > FIRST_DATE}
+        hasNext={date < LAST_DATE}
+        onStep={step}
+        onTitlePress={() => setIsPicking(true)}
+      />
+    </>
+  );
+
+  return (
+    <Page header={header} scrollRef={scrollRef}>
+      {entry && <DayContents key={date} entry={entry} today={today} onRate={rate} />}
+      {isPicking && (
+        <DateDialog
+          title="Go to a day"
+          value={date}
+          onChange={showDate}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Page>
+  );
+}

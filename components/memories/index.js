@@ -1,0 +1,2 @@
+export { OnThisDayCard } from "./OnThisDayCard";
+export { WelcomeBackCard } from "./WelcomeBackCard";
