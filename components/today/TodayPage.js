@@ -5,6 +5,7 @@ import { toDay } from "../../domain/days";
 import { useShownDate } from "../../hooks/useShownDate";
 import { DayCheckIns } from "../checkIns";
 import { DayEvents } from "../events";
+import { OnThisDayCard, WelcomeBackCard } from "../memories";
 import { BelowTheFold, Page, PageHeader, RoundButton } from "../ui";
 import { DayPager } from "./DayPager";
 import { RatingCard } from "./RatingCard";
@@ -24,7 +25,9 @@ export function TodayPage() {
       <RatingCard date={date} />
       <DayCheckIns date={date} />
       <BelowTheFold>
+        {date === today && <WelcomeBackCard />}
         <DayEvents date={date} />
+        <OnThisDayCard date={date} />
       </BelowTheFold>
     </Page>
   );
