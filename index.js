@@ -1,5 +1,10 @@
 import { localNotifier } from "./dev/localNotifier";
 import { devicePorts } from "./device";
 import { launch } from "./launch";
+import { createSecurePhotoStore } from "./server/httpPhotoStore";
 
-launch({ ...devicePorts, notifier: localNotifier, photoStore: null });
+launch({
+  ...devicePorts,
+  notifier: localNotifier,
+  photoStore: createSecurePhotoStore(process.env.EXPO_PUBLIC_BACKUP_URL),
+});

@@ -3,13 +3,13 @@ import { devicePorts } from "../device";
 import { launch } from "../launch";
 import { loadJournal } from "./loadJournal";
 import { localNotifier } from "./localNotifier";
+import { createDevPhotoStore } from "./photoStore";
 import { SAMPLES, sampleJournal } from "./samples";
-import { createMemoryPhotoStore } from "./standIns/memoryPhotoStore";
 
 const journalStore = launch({
   ...devicePorts,
   notifier: localNotifier,
-  photoStore: createMemoryPhotoStore(),
+  photoStore: createDevPhotoStore(),
 });
 
 for (const sample of Object.values(SAMPLES)) {

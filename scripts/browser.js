@@ -16,9 +16,9 @@ function chromiumOptions() {
   return { executablePath, args: ["--disable-gpu", "--disable-quic"] };
 }
 
-/** Serves a web export on a free loopback port. Resolves to `{ url, close }`. */
-async function serveExport(folder = join(__dirname, "../dist/dev")) {
-  const server = createServer(sirv(folder, { single: true, etag: true }));
+/** Answers with `handle` on a free loopback port. Resolves to `{ url, close }`. */
+async function serve(handle) {
+  const server = createServer(handle);
   await new Promise((resolve) => server.listen(0, "127.0.0.1", resolve));
   return {
     url: `http://127.0.0.1:${server.address().port}`,
@@ -26,4 +26,8 @@ async function serveExport(folder = join(__dirname, "../dist/dev")) {
   };
 }
 
-module.exports = { chromiumOptions, serveExport };
+const exportHandler = (folder) => sirv(folder, { single: true, etag: true });
+
+const serveExport = (folder = join(__dirname, "../dist/dev")) => serve(exportHandler(folder));
+
+module.exports = { chromiumOptions, exportHandler, serve, serveExport };

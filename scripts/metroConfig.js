@@ -7,6 +7,8 @@ function metroConfigFor(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // The address is written into the code, and Metro's cache would carry it into the next build.
+  config.cacheVersion += process.env.EXPO_PUBLIC_BACKUP_URL ?? "";
   return config;
 }
 

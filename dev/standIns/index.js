@@ -4,6 +4,7 @@ import { crypto } from "../../device/crypto";
 import { imageCache } from "../../device/imageCache";
 import { lifecycle } from "../../device/lifecycle";
 import { controls } from "../controls";
+import { createDevPhotoStore } from "../photoStore";
 import { Viewfinder, camera } from "./camera";
 import { documentPicker, shareSheet } from "./documents";
 import { files } from "./files";
@@ -11,7 +12,6 @@ import { Image } from "./Image";
 import { images } from "./images";
 import { appSwitcher, biometrics } from "./lock";
 import { createMemoryNotifier } from "./memoryNotifier";
-import { createMemoryPhotoStore } from "./memoryPhotoStore";
 import { photoLibrary } from "./photoLibrary";
 import { DatePicker, TimePicker } from "./pickers";
 import { position } from "./position";
@@ -39,7 +39,7 @@ export const browserPorts = {
   network,
   notifier: createMemoryNotifier(() => controls.getState().notifications === "granted"),
   photoLibrary,
-  photoStore: createMemoryPhotoStore(() => (isOnline() ? controls.getState().backup : "offline")),
+  photoStore: createDevPhotoStore(() => (isOnline() ? controls.getState().backup : "offline")),
   position,
   secrets,
   shareSheet,
