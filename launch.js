@@ -3,6 +3,7 @@ import { loadAsync } from "expo-font";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { Fragment } from "react";
+import { clearLeftoverFiles } from "./actions/leftoverFiles";
 import { openJournal } from "./actions/openJournal";
 import { followPhotoFiles } from "./actions/photoUpkeep";
 import { followBackup } from "./backup/followBackup";
@@ -11,7 +12,7 @@ import { FONT_FILES } from "./design";
 import { followReminders } from "./notifications/followReminders";
 
 /** What reacts to changes for as long as the journal is open. */
-const FOLLOWERS = [followReminders, followBackup, followPhotoFiles];
+const FOLLOWERS = [clearLeftoverFiles, followReminders, followBackup, followPhotoFiles];
 
 /**
  * Starts Dayhue on `ports`, which are all that touches the device. `Frame` wraps the app.

@@ -1,5 +1,6 @@
 // Deleting everything has two halves. The first only notes the decision. The second runs before
 // the journal next opens, when nothing can be writing, and again at every start until it is through.
+import { leaveRemovalTicket } from "../backup/removalTickets";
 import { CACHE_FOLDERS } from "../constants/cacheFolders";
 import { SECRET_NAMES } from "../constants/secretNames";
 import { PHOTO_FOLDER } from "../domain/photos/paths";
@@ -17,6 +18,7 @@ export async function finishErasing(ports) {
   const installId = await keyValue.getItem(ERASING);
   if (installId === null) return;
 
+  await leaveRemovalTicket(ports, installId);
   await sqlite.remove();
   await files.remove(files.documentUri(PHOTO_FOLDER));
   for (const folder of Object.values(CACHE_FOLDERS)) await files.remove(files.cacheUri(folder));

@@ -4,14 +4,15 @@ import { SAMPLES, sampleJournal } from "./samples";
 import { paintLandscapes } from "./samples/landscapes";
 import { files, writeBlobs } from "./standIns/files";
 
-export async function loadWithPictures(journal, exported) {
-  const photos = (exported.photos ?? []).filter((photo) => !photo.missing);
+export const loadWithPictures = (journal, exported) =>
+  loadJournal(journal, exported, paintPictures);
+
+async function paintPictures(photos) {
   const pictures = photos.length > 0 ? await paintLandscapes() : [];
   await files.remove(files.documentUri(PHOTO_FOLDER));
   await writeBlobs(
     photos.map(({ id }, i) => [files.documentUri(photoPathOf(id)), pictures[i % pictures.length]]),
   );
-  await loadJournal(journal, exported);
 }
 
 export function loadSample(journal, name, options) {

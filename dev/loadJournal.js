@@ -1,27 +1,18 @@
-import { exportSchema } from "../domain/formats/exportSchema";
-import { ensureEntry } from "../storage/entries";
-import { putRecords } from "../storage/records";
+import { checkExport } from "../domain/formats/checkExport";
+import { RECORD_TABLES, putRecords } from "../storage/records";
 
-const TABLES = [
-  "checkIns",
-  "habits",
-  "photos",
-  "entryTags",
-  "entries",
-  "tags",
-  "locations",
-  "events",
-];
-
-/** Replaces the journal with an export, and marks onboarding done. */
-export async function loadJournal({ database, settings }, exported) {
-  const records = exportSchema.parse(exported);
-  const entryDates = new Set(records.entries.map(({ date }) => date));
+/**
+ * Replaces the journal with an export, and marks onboarding done. `writePictures(photos)` runs
+ * once the export has passed its checks.
+ */
+export async function loadJournal({ database, settings }, exported, writePictures) {
+  const records = await checkExport(exported);
   await database.write(async (tx) => {
-    for (const table of TABLES) await tx.run(`DELETE FROM ${table}`);
-    for (const { entryDate } of records.photos) {
-      if (!entryDates.has(entryDate)) await ensureEntry(tx, entryDate);
+    for (const table of ["entryTags", ...RECORD_TABLES]) {
+      await tx.run(`DELETE FROM ${table}`);
+      tx.touch(table);
     }
+    await writePictures?.(records.photos.filter(({ missing }) => !missing));
     await putRecords(tx, records);
   });
   await settings.update({ ...records.settings, onboarded: true });

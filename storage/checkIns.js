@@ -47,9 +47,12 @@ export async function writeMark(tx, habitId, date, mark) {
   tx.touch("checkIns", date);
 }
 
-export async function readCheckIns(db) {
+/** Every check-in, or only those of one habit. */
+export async function readCheckIns(db, onlyHabitId) {
   const rows = await db.json(
-    `SELECT json_group_array(json_array(${CHECK_INS.columns})) FROM checkIns`,
+    `SELECT json_group_array(json_array(${CHECK_INS.columns})) FROM checkIns
+     ${onlyHabitId ? "WHERE habitId = ?" : ""}`,
+    onlyHabitId ? [onlyHabitId] : [],
   );
   return rows.map(([id, habitId, date, count, skipped, updatedAt]) => {
     return { id, habitId, date, count, skipped: Boolean(skipped), updatedAt };

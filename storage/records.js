@@ -1,19 +1,89 @@
 // The whole journal, as the lists of the export format.
-import { putCheckIns } from "./checkIns";
-import { putEntries } from "./entries";
-import { putEvents } from "./events";
-import { putHabits } from "./habits";
-import { putLocations } from "./locations";
-import { putPhotos } from "./photos";
-import { putTags } from "./tags";
+import { ALL_TIME } from "../domain/periods";
+import { eachSlice, unwatched } from "../domain/progress";
+import { putCheckIns, readCheckIns } from "./checkIns";
+import { ensureEntry, putEntries } from "./entries";
+import { putEvents, readEvents } from "./events";
+import { putHabits, readHabits } from "./habits";
+import { putLocations, readLocations } from "./locations";
+import { putPhotos, readPhotos } from "./photos";
+import { putTags, readTags } from "./tags";
 
-/** Stores checked records, each after those it points to. */
-export async function putRecords(tx, records) {
-  await putTags(tx, records.tags);
-  await putLocations(tx, records.locations);
-  await putEntries(tx, records.entries);
-  await putPhotos(tx, records.photos);
-  await putHabits(tx, records.habits);
-  await putCheckIns(tx, records.checkIns);
-  await putEvents(tx, records.events);
+const ENTRIES_PER_READ = 500;
+
+// Each list has the name of its table, and comes after those that it points to.
+const PUTTERS = {
+  tags: putTags,
+  locations: putLocations,
+  entries: putEntries,
+  photos: putPhotosWithDays,
+  habits: putHabits,
+  checkIns: putCheckIns,
+  events: putEvents,
+};
+export const RECORD_TABLES = Object.keys(PUTTERS);
+
+/** How many records each list holds. */
+export const recordCountsQuery = {
+  key: "record counts",
+  tables: RECORD_TABLES,
+  read: (db) =>
+    db.first(`SELECT ${RECORD_TABLES.map((name) => `(SELECT count(*) FROM ${name}) AS ${name}`)}`),
+};
+
+/** Stores checked records. */
+export function putRecords(tx, records, report = unwatched) {
+  const lists = Object.fromEntries(RECORD_TABLES.map((list) => [list, records[list]]));
+  return eachSlice(lists, "Saving your days", report, (slice, list) => PUTTERS[list](tx, slice));
+}
+
+async function putPhotosWithDays(tx, photos) {
+  const bareDays = await tx.all(
+    "SELECT DISTINCT value FROM json_each(?) WHERE value NOT IN (SELECT date FROM entries)",
+    [JSON.stringify(photos.map(({ entryDate }) => entryDate))],
+  );
+  for (const { value: date } of bareDays) await ensureEntry(tx, date);
+  await putPhotos(tx, photos);
+}
+
+export async function readRecords(db, report) {
+  const counts = await recordCountsQuery.read(db);
+  const [entries, checkIns] = [[], []];
+  async function gather(list, reading) {
+    for (const record of await reading) list.push(record);
+    const share = (entries.length + checkIns.length) / (counts.entries + counts.checkIns || 1);
+    await report("Reading your journal", share);
+  }
+
+  while (entries.length < counts.entries) {
+    await gather(entries, readEntriesAfter(db, entries.at(-1)?.date ?? ""));
+  }
+  const habits = await readHabits(db);
+  for (const { id } of habits) await gather(checkIns, readCheckIns(db, id));
+
+  return {
+    entries,
+    tags: await readTags(db),
+    locations: await readLocations(db),
+    habits,
+    checkIns,
+    events: await readEvents(db),
+    photos: await readPhotos(db, ALL_TIME),
+  };
+}
+
+async function readEntriesAfter(db, date) {
+  const rows = await db.all(
+    `SELECT id, date, rating, noteHtml, promptId,
+       (SELECT json_group_array(tagId ORDER BY rowid) FROM entryTags WHERE date = entries.date)
+         AS tagIds,
+       locationId, bookmarked, status, createdAt, updatedAt
+     FROM entries WHERE date > ? ORDER BY date LIMIT ${ENTRIES_PER_READ}`,
+    [date],
+  );
+  return rows.map((row) => ({
+    ...row,
+    tagIds: JSON.parse(row.tagIds),
+    bookmarked: Boolean(row.bookmarked),
+  }));
 }

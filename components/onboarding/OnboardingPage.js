@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useEffect } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../context/appearance";
@@ -43,15 +44,13 @@ export function OnboardingPage() {
         ))}
       </View>
       <View style={styles.buttons}>
-        {step > 0 && (
-          <Button
-            kind="second"
-            shape="tall"
-            title="Back"
-            onPress={() => setStep(step - 1)}
-            style={styles.back}
-          />
-        )}
+        <Button
+          kind="second"
+          shape="tall"
+          title={step === 0 ? "Restore" : "Back"}
+          onPress={() => (step === 0 ? router.navigate("/restore") : setStep(step - 1))}
+          style={styles.aside}
+        />
         <Button
           shape="tall"
           title={isLast ? "Get started" : "Next"}
@@ -77,5 +76,5 @@ const useStyles = themedStyles(({ colors }) => ({
   dot: { backgroundColor: colors.edge, borderRadius: radius.pill, height: 6, width: 6 },
   currentDot: { backgroundColor: colors.text, width: 20 },
   buttons: { flexDirection: "row", gap: space.sm },
-  back: { paddingHorizontal: space.xl },
+  aside: { paddingHorizontal: space.xl },
 }));

@@ -1,15 +1,12 @@
-import { readBlob, writeBlobs, files } from "./files";
+import { chooseFiles } from "./fileChooser";
+import { files, readBlob, writeBlobs } from "./files";
 
 const DOWNLOAD_MS = 60_000;
 
 /** The browser's own file chooser. */
 export const documentPicker = {
   async pick() {
-    const file = await new Promise((resolve) => {
-      const input = Object.assign(document.createElement("input"), { type: "file" });
-      input.onchange = input.oncancel = () => resolve(input.files[0]);
-      input.click();
-    });
+    const [file] = await chooseFiles();
     if (!file) return null;
     const uri = files.cacheUri(`DocumentPicker/${crypto.randomUUID()}`);
     await writeBlobs([[uri, file]]);

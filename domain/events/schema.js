@@ -60,7 +60,10 @@ export const eventFormSchema = z.object(formFields).check(
   ),
 );
 
-export const eventSchema = z.object({ id: idSchema, ...formFields }).check(
+// A restore joins two notes, so a stored one may be longer than the form allows.
+const storedFields = { id: idSchema, ...formFields, note: z.string().default("") };
+
+export const eventSchema = z.object(storedFields).check(
   ...endsInOrder,
   rule(
     "endDate",

@@ -1,5 +1,7 @@
-import { foldCase } from "../text";
+import { blocksOfNote } from "../notes/blocks";
+import { DEEPEST_NESTING } from "../notes/limits";
 import { faultIn, recordLabel } from "./faults";
+import { dateOf, foldedNameOf, habitDayOf, idOf } from "./keys";
 
 /** Refuses records that are each well formed, but repeat or contradict one another. */
 export function requireConsistent(records) {
@@ -23,23 +25,24 @@ export function requireConsistent(records) {
   refuseAny("entries", hasLostTag, "names a tag that is not in the file");
   refuseAny("entries", hasLostPlace, "names a place that is not in the file");
   refuseAny("checkIns", hasLostHabit, "names a habit that is not in the file");
-  refuseAny("events", endsTooSoon, "ends before it starts");
+  refuseAny("entries", hasTangledNote, "has a note whose formatting is damaged");
   refuseAny("habits", hasBackwardPause, "has a pause that ends before it starts");
   refuseAny("habits", hasShuffledPlans, "does not list its earlier plans oldest first");
 }
-
-const idOf = ({ id }) => id;
-const dateOf = ({ date }) => date;
-export const habitDayOf = ({ habitId, date }) => `${habitId} ${date}`;
-export const foldedNameOf = ({ name }) => foldCase(name);
 
 function repeats(keyOf) {
   const seen = new Set();
   return (record, index) => seen.add(keyOf(record)).size <= index;
 }
 
-const endsTooSoon = ({ startDate, endDate, recurrenceEnd }) =>
-  [endDate, recurrenceEnd].some((end) => end !== null && end < startDate);
+function hasTangledNote({ noteHtml }) {
+  try {
+    if (noteHtml.length > DEEPEST_NESTING * "<b>".length) blocksOfNote(noteHtml);
+    return false;
+  } catch {
+    return true;
+  }
+}
 
 const hasBackwardPause = ({ pauses }) => pauses.some(({ from, to }) => to !== null && to < from);
 

@@ -1,0 +1,74 @@
+import { mergeJournals } from "../domain/formats/merge";
+import { contentsOf, outcomeOf } from "../domain/formats/preview";
+import { readJournalFile } from "../domain/formats/readJournalFile";
+import { unwatched } from "../domain/progress";
+import { putRecords, recordCountsQuery } from "../storage/records";
+import { asOwnPhotos, checkPhotos, createPictureCopier } from "./restorePhotos";
+import { readWholeJournal } from "./wholeJournal";
+
+/**
+ * Reads and checks a picked file, and writes nothing. Gives an offer: the file's `records` and
+ * `contents`, and the `outcome` that restoring it would have. The picked copy is removed if it is
+ * refused, and otherwise by the offer's `discard()`.
+ */
+export async function examineFile(journal, uri, report = unwatched) {
+  const { ports, database } = journal;
+  const file = await ports.files.openReader(uri);
+  const discard = () => file.close().then(() => ports.files.remove(uri));
+  try {
+    const reading = await readJournalFile(file, { report });
+    const { photos, pictures, leftOut } = await checkPhotos(ports, reading, report);
+    const records = { ...reading.records, photos };
+    const merge = await database.read((db) => mergeInto(journal, db, records, report));
+    return {
+      records,
+      pictures,
+      contents: contentsOf(records),
+      outcome: outcomeOf(merge, [...reading.leftOut, ...leftOut]),
+      discard,
+    };
+  } catch (error) {
+    await discard();
+    throw error;
+  }
+}
+
+/** Merges an offer into the journal in one transaction, and gives the outcome. */
+export async function acceptOffer(journal, offer, report = unwatched) {
+  const { database, settings } = journal;
+  const { theme, weekStart, reminderTime } = settings.getState();
+  const counts = await database.read(recordCountsQuery.read);
+  const isEmpty = Object.values(counts).every((count) => count === 0);
+
+  // Settings lie outside the transaction. They go first, since after it the journal is no longer
+  // empty, and a restore that was killed in between would never bring them.
+  if (isEmpty) await settings.update(offer.records.settings);
+  const outcome = await storeOffer(journal, offer, report).catch(async (error) => {
+    if (isEmpty) await settings.update({ theme, weekStart, reminderTime });
+    throw error;
+  });
+  // The journal is in by now. If this fails, onboarding only shows once more.
+  await settings.update({ onboarded: true }).catch(() => {});
+  return outcome;
+}
+
+async function storeOffer(journal, { records, pictures, outcome }, report) {
+  const copier = createPictureCopier(journal.ports, pictures);
+  try {
+    return await journal.database.write(async (tx) => {
+      const merge = await mergeInto(journal, tx, records, report);
+      const photos = asOwnPhotos(merge.changes.photos, journal.settings.getState());
+      await copier.copy(merge, report);
+      await putRecords(tx, { ...merge.changes, photos }, report);
+      return outcomeOf(merge, outcome.leftOut);
+    });
+  } catch (error) {
+    await copier.takeBack();
+    throw error;
+  }
+}
+
+async function mergeInto(journal, db, records, report) {
+  const mine = await readWholeJournal(journal, db, report);
+  return mergeJournals(mine, records, { newId: journal.ports.crypto.newId, report });
+}

@@ -1,0 +1,1 @@
+export { RestorePage as default } from "../components/restore";

@@ -1,0 +1,54 @@
+import FileArchive from "lucide-react-native/icons/file-archive";
+import { useExport } from "../../hooks/useExport";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useMayHaveBackup } from "../../hooks/useMayHaveBackup";
+import { recordCountsQuery } from "../../storage/records";
+import { Card, Heading, Page, PageHeader, Row, Rows, Text } from "../ui";
+import { EraseConfirmation } from "./EraseConfirmation";
+import { ProgressCard } from "./ProgressCard";
+import { RecordCounts } from "./RecordCounts";
+
+export function ErasePage() {
+  const counts = useLiveQuery(recordCountsQuery);
+  const mayHaveBackup = useMayHaveBackup();
+  const { progress, cancel, save } = useExport();
+
+  return (
+    <Page
+      header={<PageHeader back title="Delete all data" />}
+      footer={
+        progress ? <ProgressCard progress={progress} onCancel={cancel} /> : <EraseConfirmation />
+      }
+    >
+      {counts && (
+        <>
+          <Card>
+            <Heading title="This cannot be undone" />
+            <RecordCounts counts={counts} />
+            <Text tone="second">
+              Your whole journal will be deleted from this phone, with your settings, PIN and
+              reminders. Exports that you have saved elsewhere stay.
+            </Text>
+            {mayHaveBackup && (
+              <Text tone="second">
+                Your backed-up photos go too. If you are offline, keep Dayhue installed: it removes
+                them when it next connects.
+              </Text>
+            )}
+          </Card>
+          {Object.values(counts).some(Boolean) && (
+            <Rows>
+              <Row
+                icon={FileArchive}
+                title="Save full archive first"
+                detail="It can bring everything back."
+                disabled={Boolean(progress)}
+                onPress={() => save("zip")}
+              />
+            </Rows>
+          )}
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+import { space } from "../../design";
+import { RECORD_NOUNS } from "../../domain/formats/preview";
+import { counted, withThousands } from "../../domain/text";
+import { Text } from "../ui";
+
+/** How many there are of each kind of record, leaving out those that there are none of. */
+export function RecordCounts({ counts }) {
+  const shown = Object.entries(RECORD_NOUNS).filter(([list]) => counts[list] > 0);
+  if (shown.length === 0) return null;
+
+  return (
+    <View style={styles.grid}>
+      {shown.map(([list, noun]) => (
+        <View
+          key={list}
+          accessible
+          role="group"
+          aria-label={counted(counts[list], noun)}
+          style={styles.count}
+        >
+          <Text variant="section">{withThousands(counts[list])}</Text>
+          <Text variant="caption" tone="muted">
+            {counts[list] === 1 ? noun : `${noun}s`}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", marginRight: -space.sm, rowGap: space.md },
+  count: { minWidth: "25%", paddingRight: space.xs },
+});

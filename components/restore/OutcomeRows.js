@@ -1,0 +1,61 @@
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Check from "lucide-react-native/icons/check";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import ImageOff from "lucide-react-native/icons/image-off";
+import Layers from "lucide-react-native/icons/layers";
+import { RECORD_NOUNS } from "../../domain/formats/preview";
+import { counted } from "../../domain/text";
+import { Fact } from "../data";
+import { Rows } from "../ui";
+
+const NAMED_LEFT_OUT = 5;
+
+/** What a restore does, in words that are as true before it as after. */
+export function OutcomeRows({ title, outcome }) {
+  const { added, filledDays, clashes, photosWithoutPicture, leftOut, hasChanges } = outcome;
+  const news = Object.entries(RECORD_NOUNS)
+    .filter(([list]) => added[list] > 0)
+    .map(([list, noun]) => counted(added[list], noun));
+
+  return (
+    <Rows title={title}>
+      {!hasChanges && (
+        <Fact icon={Check} title="Nothing new">
+          This phone has all of it already.
+        </Fact>
+      )}
+      {hasChanges && (
+        <Fact icon={CalendarPlus} title="New to this phone">
+          {news.join(", ") || "Only details of what is here already"}.
+        </Fact>
+      )}
+      {filledDays > 0 && (
+        <Fact icon={CalendarCheck} title={`${counted(filledDays, "day")} filled in`}>
+          The file adds to what this phone has.
+        </Fact>
+      )}
+      {hasChanges && clashes > 0 && (
+        <Fact icon={Layers} title={counted(clashes, "day clashes", "days clash")}>
+          This phone’s rating and place stay. A different note goes below your own.
+        </Fact>
+      )}
+      {photosWithoutPicture > 0 && (
+        <Fact icon={ImageOff} title={`${counted(photosWithoutPicture, "photo")} with no picture`}>
+          Each keeps its place in its day, until an archive or photo backup brings the picture.
+        </Fact>
+      )}
+      {leftOut.length > 0 && (
+        <Fact icon={CircleAlert} title={`${counted(leftOut.length, "thing")} left out`}>
+          {leftOutText(leftOut)}
+        </Fact>
+      )}
+    </Rows>
+  );
+}
+
+function leftOutText(leftOut) {
+  const lines = leftOut.slice(0, NAMED_LEFT_OUT).map(({ what, why }) => `${what}: ${why}`);
+  const rest = leftOut.length - lines.length;
+  return [...lines, ...(rest > 0 ? [`And ${counted(rest, "other")}.`] : [])].join("\n");
+}

@@ -1,0 +1,34 @@
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Eye from "lucide-react-native/icons/eye";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { View } from "react-native";
+import { Fact } from "../data";
+import { EmptyNotice, Rows } from "../ui";
+
+export function RestoreStart({ problem }) {
+  if (problem) {
+    return (
+      <View role="alert" aria-live="polite">
+        <EmptyNotice icon={CircleAlert} title="Nothing has changed" message={problem} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <EmptyNotice
+        icon={ArchiveRestore}
+        title="Bring your journal back"
+        message="Choose a full archive or a JSON export that you saved from Dayhue."
+      />
+      <Rows>
+        <Fact icon={Eye} title="You see it first">
+          Dayhue checks the file and shows what it holds before anything changes.
+        </Fact>
+        <Fact icon={ShieldCheck} title="Nothing here is lost">
+          The file’s days join those on this phone. Restoring twice adds nothing.
+        </Fact>
+      </Rows>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+// The figures that are shown before and after a restore.
+import { dateOf } from "./keys";
+
+/** What each list is counted in, the weightiest first. */
+export const RECORD_NOUNS = {
+  entries: "day",
+  photos: "photo",
+  habits: "habit",
+  checkIns: "check-in",
+  events: "event",
+  tags: "tag",
+  locations: "place",
+};
+
+/** What a file holds. `ratingCounts[0]` is the number of days rated 1. */
+export function contentsOf(records) {
+  const dates = records.entries.map(dateOf).sort();
+  const ratingCounts = Array(10).fill(0);
+  for (const { rating } of records.entries) if (rating !== null) ratingCounts[rating - 1]++;
+  return {
+    counts: Object.fromEntries(
+      Object.keys(RECORD_NOUNS).map((list) => [list, records[list].length]),
+    ),
+    firstDate: dates[0],
+    lastDate: dates.at(-1),
+    ratingCounts,
+  };
+}
+
+/** What a merge does to the phone. A photo counts as added when its picture is. */
+export function outcomeOf({ changes, added, clashes }, leftOut) {
+  const photosWithoutPicture = changes.photos.filter(({ missing }) => missing).length;
+  return {
+    added: { ...added, photos: changes.photos.length - photosWithoutPicture },
+    filledDays: changes.entries.length - added.entries,
+    clashes,
+    photosWithoutPicture,
+    leftOut,
+    hasChanges: Object.values(changes).some((list) => list.length > 0),
+  };
+}

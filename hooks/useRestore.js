@@ -1,0 +1,45 @@
+import { useEffect, useState } from "react";
+import { acceptOffer, examineFile } from "../actions/restore";
+import { useJournal } from "../context/journal";
+import { announce } from "../context/toasts";
+import { Cancelled } from "../domain/progress";
+import { Refusal } from "../domain/refusal";
+import { useLongWork } from "./useLongWork";
+
+const FAILED = "The file could not be read, or your phone may be out of space.";
+
+/** From choosing a file, through its `offer`, to an `outcome` or a `problem`. */
+export function useRestore() {
+  const journal = useJournal();
+  const { progress, run, cancel } = useLongWork();
+  const [{ offer, outcome, problem }, setStep] = useState({});
+  const [fileName, setFileName] = useState(null);
+
+  // A copy that cannot be removed now goes at the next start.
+  useEffect(() => () => void offer?.discard().catch(() => {}), [offer]);
+
+  const attempt = (work) => () =>
+    run(work).catch((error) => {
+      if (error instanceof Cancelled) announce("Cancelled. Nothing has changed.");
+      else setStep({ problem: error instanceof Refusal ? error.message : FAILED });
+    });
+
+  return {
+    fileName,
+    offer,
+    outcome,
+    problem,
+    progress,
+    cancel,
+    choose: attempt(async (report) => {
+      const picked = await journal.ports.documentPicker.pick();
+      if (!picked) return;
+      setFileName(picked.name);
+      setStep({});
+      setStep({ offer: await examineFile(journal, picked.uri, report) });
+    }),
+    restore: attempt(async (report) => {
+      setStep({ outcome: await acceptOffer(journal, offer, report) });
+    }),
+  };
+}
