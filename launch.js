@@ -4,6 +4,7 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { Fragment } from "react";
 import { clearLeftoverFiles } from "./actions/leftoverFiles";
+import { followTypedNotes } from "./actions/notes";
 import { openJournal } from "./actions/openJournal";
 import { followPhotoFiles } from "./actions/photoUpkeep";
 import { followBackup } from "./backup/followBackup";
@@ -12,7 +13,13 @@ import { FONT_FILES } from "./design";
 import { followReminders } from "./notifications/followReminders";
 
 /** What reacts to changes for as long as the journal is open. */
-const FOLLOWERS = [clearLeftoverFiles, followReminders, followBackup, followPhotoFiles];
+const FOLLOWERS = [
+  followTypedNotes,
+  clearLeftoverFiles,
+  followReminders,
+  followBackup,
+  followPhotoFiles,
+];
 
 /**
  * Starts Dayhue on `ports`, which are all that touches the device. `Frame` wraps the app.

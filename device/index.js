@@ -17,9 +17,11 @@ import { network } from "./network";
 import { photoLibrary } from "./photoLibrary";
 import { DatePicker, TimePicker } from "./pickers";
 import { position } from "./position";
+import { RichEditor } from "./RichEditor";
 import { secrets } from "./secrets";
 import { sqlite } from "./sqlite";
 import { systemSettings } from "./systemSettings";
+import { webFonts } from "./webFonts";
 
 /** A phone's ports. An entry adds `notifier` and `photoStore`. Capitalised ones are components. */
 export const devicePorts = {
@@ -42,10 +44,12 @@ export const devicePorts = {
   network,
   photoLibrary,
   position,
+  RichEditor,
   secrets,
   shareSheet,
   sqlite,
   systemSettings,
   TimePicker,
+  webFonts,
   Viewfinder,
 };

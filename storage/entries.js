@@ -64,6 +64,12 @@ export async function ensureEntry(tx, date) {
   if (changes > 0) tx.touch("entries", date);
 }
 
+/** Its tags and photos go with it. */
+export async function deleteEntry(tx, date) {
+  await tx.run("DELETE FROM entries WHERE date = ?", [date]);
+  ["entries", "entryTags", "photos"].forEach((table) => tx.touch(table, date));
+}
+
 const ENTRIES = {
   table: "entries",
   key: ["date"],

@@ -27,4 +27,5 @@ export { Segments } from "./Segments";
 export { Sheet } from "./Sheet";
 export { Text } from "./Text";
 export { TextButton } from "./TextButton";
+export { ToggleButton } from "./ToggleButton";
 export { Touchable } from "./Touchable";

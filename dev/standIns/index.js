@@ -17,6 +17,7 @@ import { DatePicker, TimePicker } from "./pickers";
 import { position } from "./position";
 import { sqlite } from "./sqlite";
 import { backButton, haptics, isOnline, locale, network, secrets, systemSettings } from "./system";
+import { RichEditor, webFonts } from "./webView";
 
 /** The ports in a browser: the phone's own where they work there, and stand-ins where not. */
 export const browserPorts = {
@@ -41,10 +42,12 @@ export const browserPorts = {
   photoLibrary,
   photoStore: createDevPhotoStore(() => (isOnline() ? controls.getState().backup : "offline")),
   position,
+  RichEditor,
   secrets,
   shareSheet,
   sqlite,
   systemSettings,
   TimePicker,
+  webFonts,
   Viewfinder,
 };

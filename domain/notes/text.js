@@ -1,5 +1,6 @@
 import { escapeHtml } from "xss";
 import { blocksOfNote } from "./blocks";
+import { sanitizeNote } from "./sanitize";
 
 /** A note's words without its markup, a line for each block. */
 export const textOfNote = (html) =>
@@ -10,6 +11,9 @@ export const textOfNote = (html) =>
 
 /** Whether there is more than empty lines. It stops at the first letter, so ask on every key. */
 export const hasWords = (html) => /(?:^|>)(?:\s|&nbsp;)*(?!&nbsp;)[^\s<]/.test(html);
+
+/** What is kept of an editor's page. */
+export const noteToStore = (html) => (hasWords(html) ? sanitizeNote(html) : "");
 
 /** Text as it is spelt inside a note, where none of it can pass for markup. */
 export const escapeText = (text) => escapeHtml(text.replaceAll("&", "&amp;"));

@@ -43,6 +43,8 @@ export function drive(page) {
     radio: named("radio"),
     heading: named("heading"),
     textbox: named("textbox"),
+    /** The note, inside the page of the editor that is in view. */
+    note: () => page.frameLocator("iframe:visible").getByRole("textbox", { name: "Note" }),
     rating: (rating) => page.getByRole("radio", { name: new RegExp(`^${rating} of 10`) }),
     checkIn: (habit) => page.getByRole("checkbox", { name: new RegExp(`^${habit}`) }),
   };

@@ -1,0 +1,2 @@
+export { FullScreenNote } from "./FullScreenNote";
+export { NoteCard } from "./NoteCard";

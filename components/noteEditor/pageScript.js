@@ -1,0 +1,82 @@
+import { LONGEST_NOTE } from "../../domain/notes/limits";
+
+/**
+ * Runs once inside pell's page, and gives it `window.note` for the app to call. It is text because
+ * Hermes keeps no function's source.
+ *
+ * pell reports a change only after a pause, which a held key never makes and a closing screen
+ * does not wait for. So the page reports every change itself.
+ */
+export const PAGE_SCRIPT = `
+  const content = document.querySelector("[contenteditable]");
+  const sheet = document.head.appendChild(document.createElement("style"));
+  const app = window.ReactNativeWebView || window.parent;
+  const tell = (type, data) => app.postMessage(JSON.stringify({ type, data }));
+
+  content.setAttribute("role", "textbox");
+  content.setAttribute("aria-label", "Note");
+  content.setAttribute("aria-multiline", "true");
+
+  function refuseIfTooLong(event, added) {
+    const excess = content.textContent.length + added.length - ${LONGEST_NOTE};
+    if (added === "" || excess <= 0) return;
+    const kept = [...content.textContent].length - [...String(getSelection())].length;
+    if (kept + [...added].length <= ${LONGEST_NOTE}) return;
+    event.preventDefault();
+    event.stopPropagation();
+    tell("tooLong");
+  }
+
+  // A long paste goes in as one piece. Line by line, the page is laid out again for each.
+  function pasteLines(event) {
+    const lines = event.clipboardData.getData("text/plain").split(/\\r\\n?|\\n/);
+    refuseIfTooLong(event, lines.join(""));
+    if (event.defaultPrevented || lines.length < 20) return;
+    event.preventDefault();
+    event.stopPropagation();
+    const line = document.createElement("div");
+    const asLine = (text) => {
+      line.textContent = text;
+      return "<div>" + (line.innerHTML || "<br>") + "</div>";
+    };
+    document.execCommand("insertHTML", false, lines.map(asLine).join(""));
+  }
+
+  content.addEventListener("input", () => tell("typed", content.innerHTML));
+  content.addEventListener("beforeinput", (event) => refuseIfTooLong(event, event.data || ""));
+  document.addEventListener("paste", pasteLines, true);
+  // What is dragged in keeps its links and pictures.
+  document.addEventListener("drop", (event) => event.preventDefault());
+  // pell looks at the caret only after a touch or a key, and a phone has other ways to move it.
+  document.addEventListener("selectionchange", () => {
+    if (document.activeElement === content) content.dispatchEvent(new Event("touchend"));
+  });
+
+  window.note = {
+    style(css) {
+      sheet.textContent = css;
+    },
+    addFont({ url, weight }) {
+      document.fonts.add(new FontFace("Inter", 'url("' + url + '")', { weight }));
+    },
+    toggleHeading() {
+      const isHeading = /^h\\d$/.test(document.queryCommandValue("formatBlock"));
+      if (!isHeading && document.queryCommandState("insertUnorderedList")) {
+        document.execCommand("insertUnorderedList");
+      }
+      document.execCommand("formatBlock", false, isHeading ? "<div>" : "<h2>");
+    },
+    leaveHeading() {
+      if (/^h\\d$/.test(document.queryCommandValue("formatBlock"))) this.toggleHeading();
+    },
+    moveToEnd() {
+      let last = content;
+      while (last.lastChild && last.lastChild.nodeName !== "BR") last = last.lastChild;
+      getSelection().collapse(last, last.length || last.childNodes.length);
+      content.scrollTop = content.scrollHeight;
+    },
+  };
+`;
+
+/** The script that calls one of `window.note`'s methods. */
+export const pageCall = (method, value) => `note.${method}(${JSON.stringify(value)})`;

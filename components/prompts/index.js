@@ -1,0 +1,2 @@
+export { PromptButton } from "./PromptButton";
+export { PromptCard } from "./PromptCard";
