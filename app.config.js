@@ -15,6 +15,12 @@ module.exports = {
   ios: { bundleIdentifier: "app.dayhue.journal", supportsTablet: true },
   android: {
     package: "app.dayhue.journal",
+    // Photos come through the system's picker, so the app never asks to read the library.
+    blockedPermissions: [
+      "android.permission.READ_MEDIA_IMAGES",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
@@ -51,6 +57,8 @@ module.exports = {
       "expo-location",
       {
         locationWhenInUsePermission: "Dayhue pins a day to where you are, only when you ask it to.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
       },
     ],
     [

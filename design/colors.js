@@ -38,6 +38,11 @@ export const THEMES = {
   light: { scheme: "light", colors: light },
 };
 
+export const MAP_COLORS = {
+  dark: { land: "#323236", water: "#17202B", border: "#77777C" },
+  light: { land: "#F4F3EF", water: "#CCDCEA", border: "#A8A8AC" },
+};
+
 /** For a mark that lies on a photo, in either theme. */
 export const ON_PHOTO = { ground: "#000000A6", ink: "#FFFFFF" };
 

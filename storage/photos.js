@@ -33,8 +33,8 @@ export const albumQuery = {
   read: (db) =>
     db.json(
       `SELECT json_group_array(
-         json_object('id', id, 'entryDate', entryDate, 'takenAt', takenAt,
-           'backupState', backupState, 'missing', missing)
+         json_object('id', id, 'entryDate', entryDate, 'width', width, 'height', height,
+           'takenAt', takenAt, 'backupState', backupState, 'missing', missing)
          ORDER BY entryDate DESC, rowid)
        FROM photos`,
     ),

@@ -1,8 +1,9 @@
+import { CACHE_FOLDERS } from "../../constants/cacheFolders";
 import { files, readBlob, writeBlobs } from "./files";
 
 /** Resolves to the URI of a new file in the cache. */
 export async function cacheBlob(blob) {
-  const uri = files.cacheUri(`pictures/${crypto.randomUUID()}`);
+  const uri = files.cacheUri(`${CACHE_FOLDERS.pickedPhotos}/${crypto.randomUUID()}`);
   await writeBlobs([[uri, blob]]);
   return uri;
 }
