@@ -4,8 +4,10 @@ import Settings from "lucide-react-native/icons/settings";
 import { toDay } from "../../domain/days";
 import { useShownDate } from "../../hooks/useShownDate";
 import { DayCheckIns } from "../checkIns";
+import { DaySummary } from "../entry";
 import { DayEvents } from "../events";
 import { OnThisDayCard, WelcomeBackCard } from "../memories";
+import { PromptCard } from "../prompts";
 import { BelowTheFold, Page, PageHeader, RoundButton } from "../ui";
 import { DayPager } from "./DayPager";
 import { RatingCard } from "./RatingCard";
@@ -27,6 +29,8 @@ export function TodayPage() {
       <BelowTheFold>
         {date === today && <WelcomeBackCard />}
         <DayEvents date={date} />
+        <DaySummary date={date} />
+        <PromptCard date={date} />
         <OnThisDayCard date={date} />
       </BelowTheFold>
     </Page>

@@ -1,0 +1,24 @@
+import { requireDate } from "../domain/entries/entry";
+import { rangeOfDate } from "../domain/periods";
+import { deleteEntry } from "../storage/entries";
+import { readPhotos } from "../storage/photos";
+import { forgetTypedNote } from "./notes";
+import { discardPhotoFiles } from "./photos";
+
+/** Removes all that the day's entry holds. Its check-ins belong to the habits, and stay. */
+export async function eraseEntry(journal, date) {
+  requireDate(date);
+  // Text that is waiting to be stored would otherwise bring the entry back.
+  const recallTypedNote = forgetTypedNote(journal, date);
+  let photos;
+  try {
+    await journal.database.write(async (tx) => {
+      photos = await readPhotos(tx, rangeOfDate(date));
+      await deleteEntry(tx, date);
+    });
+  } catch (error) {
+    recallTypedNote();
+    throw error;
+  }
+  await discardPhotoFiles(journal, photos);
+}

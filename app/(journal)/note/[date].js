@@ -1,0 +1,1 @@
+export { NotePage as default } from "../../../components/entry";

@@ -1,0 +1,22 @@
+import { goBack } from "../../hooks/navigation";
+import { useEditedEntry } from "../../hooks/useEditedEntry";
+import { FullScreenNote } from "../noteEditor";
+import { Button, NotFoundPage, Page } from "../ui";
+import { EditorHeader } from "./EditorHeader";
+
+/** The Full-Screen Editor. */
+export function NotePage() {
+  const entry = useEditedEntry();
+  if (!entry) return entry === null && <NotFoundPage />;
+
+  const header = (
+    <EditorHeader entry={entry}>
+      <Button shape="pill" title="Done" onPress={goBack} />
+    </EditorHeader>
+  );
+  return (
+    <Page header={header} scrolls={false}>
+      <FullScreenNote key={entry.date} date={entry.date} />
+    </Page>
+  );
+}

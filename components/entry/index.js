@@ -1,0 +1,3 @@
+export { DaySummary } from "./DaySummary";
+export { EntryPage } from "./EntryPage";
+export { NotePage } from "./NotePage";
