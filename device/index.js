@@ -4,6 +4,7 @@ import { appSwitcher } from "./appSwitcher";
 import { backButton } from "./backButton";
 import { biometrics } from "./biometrics";
 import { Viewfinder, camera } from "./camera";
+import { clipboard } from "./clipboard";
 import { clock } from "./clock";
 import { crypto } from "./crypto";
 import { documentPicker, shareSheet } from "./documents";
@@ -29,6 +30,7 @@ export const devicePorts = {
   backButton,
   biometrics,
   camera,
+  clipboard,
   clock,
   crypto,
   DatePicker,

@@ -14,6 +14,8 @@ export async function openSettings({ keyValue, crypto, locale }) {
     lockEnabled: false,
     lockGraceSec: 60,
     photoBackup: false,
+    recoveryCodeSeen: false,
+    recoveringFrom: null,
     onboarded: false,
     installId: crypto.newId(),
     ...JSON.parse(saved),

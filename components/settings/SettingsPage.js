@@ -8,8 +8,9 @@ import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash";
 import { useStore } from "zustand";
 import { changeSettings } from "../../actions/settings";
-import { useJournal, useSetting } from "../../context/journal";
+import { useJournal, usePorts, useSetting } from "../../context/journal";
 import { usePerform } from "../../hooks/usePerform";
+import { BackupRow } from "../backup";
 import { LockRows } from "../lock";
 import { Page, PageHeader, Row, Rows } from "../ui";
 import { DailyReminderRow } from "./DailyReminderRow";
@@ -19,6 +20,7 @@ import { WeekStartRow } from "./WeekStartRow";
 
 export function SettingsPage() {
   const perform = usePerform();
+  const { photoStore } = usePorts();
   const refusedCount = useStore(useJournal().refusedReminders);
   return (
     <Page header={<PageHeader back title="Settings" />}>
@@ -35,6 +37,7 @@ export function SettingsPage() {
       </Rows>
       <LockRows />
       <Rows title="Your data">
+        {photoStore && <BackupRow />}
         <LinkRow icon={Share} title="Export" href="/settings/export" />
         <LinkRow icon={Download} title="Restore" href="/restore" />
         <LinkRow danger icon={Trash} title="Delete all data" href="/settings/erase" />

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { clipboard } from "../../device/clipboard";
 import { clock } from "../../device/clock";
 import { crypto } from "../../device/crypto";
 import { imageCache } from "../../device/imageCache";
@@ -25,6 +26,7 @@ export const browserPorts = {
   backButton,
   biometrics,
   camera,
+  clipboard,
   clock,
   crypto,
   DatePicker,

@@ -67,7 +67,9 @@ CREATE TABLE photoCopies (
 CREATE TABLE photoRecovery (
   copyId    TEXT PRIMARY KEY,
   entryDate TEXT NOT NULL,
-  state     TEXT NOT NULL DEFAULT 'waiting' CHECK (state IN ('waiting', 'returned', 'lost'))
+  state     TEXT NOT NULL DEFAULT 'waiting' CHECK (state IN ('waiting', 'returned', 'lost')),
+  photoId   TEXT,
+  problem   TEXT
 ) STRICT, WITHOUT ROWID;
 
 -- weekdays, pauses and earlierPlans are JSON lists, always read and written with their habit.

@@ -1,0 +1,3 @@
+export { BackupPage } from "./BackupPage";
+export { BackupRow } from "./BackupRow";
+export { RecoveryPage } from "./RecoveryPage";

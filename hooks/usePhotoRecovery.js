@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { endRecovery, removeOldCopies, startRecovery } from "../actions/photoRecovery";
+import { useJournal, useSetting } from "../context/journal";
+import { confirm } from "../context/overlays";
+import { announce } from "../context/toasts";
+import { goBack } from "./navigation";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useOneAtATime } from "./useOneAtATime";
+import { failureText, usePerform } from "./usePerform";
+
+const STOP = {
+  title: "Stop getting photos back?",
+  message: "Those that are back stay. To get the rest, enter the code again.",
+  action: "Stop",
+  dismissal: "Keep going",
+};
+const REMOVE_OLD = {
+  title: "Remove the old copies?",
+  message:
+    "The old phone’s backup will be emptied, and its recovery code will stop working. This phone’s backup stays.",
+  action: "Remove copies",
+  danger: true,
+};
+
+export function useRecoveryForm() {
+  const journal = useJournal();
+  const alone = useOneAtATime();
+  const [{ code, error, isChecking }, setForm] = useState({ code: "" });
+  useLeaveGuard(code.trim() !== "");
+
+  async function submit() {
+    setForm({ code, isChecking: true });
+    // On success the form gives way to the progress.
+    await startRecovery(journal, code).catch((cause) =>
+      setForm({ code, error: failureText(cause) }),
+    );
+  }
+
+  return {
+    field: {
+      value: code,
+      error,
+      editable: !isChecking,
+      onChange: (text) => setForm({ code: text }),
+    },
+    isChecking,
+    submit: () => alone(submit),
+  };
+}
+
+/** The ways out of a recovery. */
+export function useRecoveryEnd() {
+  const perform = usePerform();
+  const alone = useOneAtATime();
+
+  const end = (action, question, notice) => () =>
+    alone(async () => {
+      if ((question && !(await confirm(question))) || !(await perform(action)).ok) return;
+      if (notice) announce(notice);
+      goBack();
+    });
+
+  return {
+    isFromOwnBackup: useSetting("recoveringFrom") === useSetting("installId"),
+    stop: end(endRecovery, STOP),
+    finish: end(endRecovery),
+    removeOld: end(removeOldCopies, REMOVE_OLD, "The old copies are removed"),
+  };
+}
