@@ -1,0 +1,33 @@
+import { partsOf, weekdayOf } from "../days";
+import { periodsIn } from "../periods";
+
+const MOST_TICKS = 6;
+const MONTHS_BEFORE_YEARS = 24;
+
+/** The labels under a trend's points, as `{ index, text }`. */
+export function ticksOf(points, unit, grain, formats) {
+  const each = (textOf) => points.map(({ from }, index) => ({ index, text: String(textOf(from)) }));
+  const yearOfDay = (day) => partsOf(day).year;
+
+  /** A tick at each point that holds the first day of a month or a year. */
+  const starts = (larger, textOf) =>
+    periodsIn(larger, { from: points[0].from, to: points.at(-1).to })
+      .filter(({ from }) => from >= points[0].from)
+      .map(({ from }) => ({
+        index: points.findIndex(({ to }) => from <= to),
+        text: String(textOf(from)),
+      }));
+
+  if (unit === "week") return each((day) => formats.weekday(weekdayOf(day), "short"));
+  if (unit === "month")
+    return everyNth(
+      7,
+      each((day) => partsOf(day).dayOfMonth),
+    );
+  if (unit === "year") return starts("month", formats.monthInitial);
+  const isLong = grain === "year" || points.length > MONTHS_BEFORE_YEARS;
+  const ticks = isLong ? starts("year", yearOfDay) : each(formats.monthShort);
+  return everyNth(Math.ceil(ticks.length / MOST_TICKS), ticks);
+}
+
+const everyNth = (nth, ticks) => ticks.filter((_, index) => index % nth === 0);

@@ -1,0 +1,34 @@
+import { partsOf } from "../days";
+import { counted } from "../text";
+import { gapOf, liftOf } from "./mood";
+
+const yearText = (day) => String(partsOf(day).year);
+
+/** A point's name: "Sat, Oct 10", "Oct 5 – Oct 11", "October 2026" or "2026". */
+export function pointText(grain, { from, to }, formats) {
+  if (grain === "day") return formats.medium(from);
+  if (grain === "week") return formats.span({ from, to }, from);
+  return grain === "month" ? formats.monthAndYear(from) : yearText(from);
+}
+
+/** "21 days · up 0.4 on September". With no ratings in the period before, only the days. */
+export function basisText({ unit, mood, before }, formats) {
+  const days = counted(mood.days, "day");
+  if (before.days === 0) return days;
+  const gap = gapOf(mood, before);
+  const change =
+    gap === 0 ? "level with" : `${gap > 0 ? "up" : "down"} ${Math.abs(gap).toFixed(1)} on`;
+  const names = { week: () => "the week before", month: formats.month, year: yearText };
+  return `${days} · ${change} ${names[unit](before.from)}`;
+}
+
+/** "+1.3" or "−0.4". */
+export const gapText = (gap) => `${gap < 0 ? "−" : "+"}${Math.abs(gap).toFixed(1)}`;
+
+/** The trend as it is spoken. At least one point must be rated. */
+export function trendText(points, grain, formats) {
+  const ranked = points.filter(({ days }) => days > 0).sort(liftOf);
+  const days = ranked.reduce((sum, point) => sum + point.days, 0);
+  const at = (point) => `${point.average} (${pointText(grain, point, formats)})`;
+  return `Mood trend by ${grain}: ${counted(days, "day")} rated, lowest ${at(ranked[0])}, highest ${at(ranked.at(-1))}`;
+}
