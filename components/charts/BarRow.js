@@ -24,7 +24,7 @@ export function BarRow({ label, title, detail, share, color, figure, onPress }) 
 
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row", gap: space.sm, minHeight: TARGET },
-  words: { width: "42%" },
+  words: { width: "38%" },
   bar: { flex: 1 },
   figure: { minWidth: 46, textAlign: "right" },
 });

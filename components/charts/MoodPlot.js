@@ -20,7 +20,7 @@ const yOf = (rating) => TOP + ((10 - rating) / 9) * PLOT;
  * `onPoint` gets a position along the points. Keep the lists the same, and a drag moves only the
  * pointer.
  */
-export function TrendChart({ label, points, ticks, marks, pointedIndex, onPoint }) {
+export function MoodPlot({ label, points, ticks, marks, pointedIndex, onPoint }) {
   const { colors } = useAppearance();
   const size = { width: usePageWidths().cardWidth, height: TOP + PLOT + FOOT };
   const scale = useMemo(() => scaleOf(size.width, points.length), [size.width, points.length]);

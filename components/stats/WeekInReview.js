@@ -1,0 +1,79 @@
+import { router } from "expo-router";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Smile from "lucide-react-native/icons/smile";
+import Sun from "lucide-react-native/icons/sun";
+import { StyleSheet } from "react-native";
+import { moodOf } from "../../constants/moods";
+import { useDateFormats } from "../../context/journal";
+import { space } from "../../design";
+import { toDate, weekdayOf } from "../../domain/days";
+import { averageText, percentText } from "../../domain/figures";
+import { tallyOf } from "../../domain/habits/tally";
+import { tallyText } from "../../domain/habits/words";
+import { highestDayOf } from "../../domain/stats/mood";
+import { tagSubject } from "../../domain/stats/subjects";
+import { counted } from "../../domain/text";
+import { openDay } from "../../hooks/navigation";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { tagsQuery } from "../../storage/tags";
+import { Chip, Chips, Heading, Row, Rows } from "../ui";
+import { openDaysIn } from "./openDaysIn";
+
+const MOST_TAGS = 6;
+
+export function WeekInReview({ period: { range, mood, moodDays, histories } }) {
+  const formats = useDateFormats();
+  const best = highestDayOf(moodDays.ratings);
+  const tally = tallyOf(histories, range);
+  const usedTags = (useLiveQuery(tagsQuery) ?? [])
+    .map((tag) => tagSubject(tag, moodDays))
+    .filter(({ days }) => days.length > 0)
+    .sort((a, b) => b.days.length - a.days.length)
+    .slice(0, MOST_TAGS);
+
+  return (
+    <>
+      <Heading spaced title="The week in review" />
+      <Rows>
+        <Row
+          icon={Smile}
+          title={`${moodOf(mood.average).word} on the whole`}
+          detail={`${counted(mood.days, "day")} rated`}
+          value={averageText(mood.average)}
+          onPress={() => openDaysIn(range, { rated: 1 })}
+        />
+        <Row
+          icon={Sun}
+          title="Best day"
+          detail={formats.weekday(weekdayOf(best.day))}
+          value={`${best.rating} of 10`}
+          onPress={() => openDay(toDate(best.day))}
+        />
+        {tally.due > 0 && (
+          <Row
+            icon={CircleCheck}
+            title="Dailies kept"
+            detail={tallyText(tally)}
+            value={percentText(tally.consistency)}
+            onPress={() => router.navigate("/dailies")}
+          />
+        )}
+        {usedTags.length > 0 && (
+          <Chips role="group" aria-label="Most used tags" style={styles.tags}>
+            {usedTags.map(({ id, name, color, days, filters }) => (
+              <Chip
+                key={id}
+                dot={color}
+                title={`${name} · ${days.length}`}
+                label={`${name}, ${counted(days.length, "day")}`}
+                onPress={() => openDaysIn(range, filters)}
+              />
+            ))}
+          </Chips>
+        )}
+      </Rows>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tags: { paddingVertical: space.md } });

@@ -1,0 +1,128 @@
+// What a year can be coloured by. Each reads its own days, so only the chosen one costs anything.
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import ImageIcon from "lucide-react-native/icons/image";
+import PenLine from "lucide-react-native/icons/pen-line";
+import Smile from "lucide-react-native/icons/smile";
+import { ACCENTS } from "../../constants/accents";
+import { moodOf, spokenRating } from "../../constants/moods";
+import { faded } from "../../design";
+import { averageText } from "../../domain/figures";
+import { progressOn, tallyOf } from "../../domain/habits/tally";
+import { tallyText } from "../../domain/habits/words";
+import { overallMood } from "../../domain/stats/mood";
+import { habitSubject } from "../../domain/stats/subjects";
+import { totalOf } from "../../domain/stats/totals";
+import { counted } from "../../domain/text";
+import { useHabitHistories } from "../../hooks/useHabitHistories";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { ratingsQuery } from "../../storage/entries";
+import { moodDaysQuery, photoCountsQuery, writtenDaysQuery } from "../../storage/moodDays";
+import { useHabitCells } from "../habits";
+import { MetricYear } from "./MetricYear";
+
+const PHOTOS_FOR_FULL_COLOR = 4;
+
+export const METRICS = [
+  { value: "mood", title: "Mood", icon: Smile, Year: MoodYear },
+  { value: "dailies", title: "Dailies done", icon: CircleCheck, Year: DailiesYear },
+  { value: "written", title: "Entries written", icon: PenLine, Year: WrittenYear },
+  { value: "photos", title: "Photos", icon: ImageIcon, Year: PhotosYear },
+];
+
+/** One of four strengths of a colour, or none at zero. Only a whole share gets the full one. */
+const shadeOf = (color, share) =>
+  share > 0 ? faded(color, share >= 1 ? 1 : 0.25 * Math.ceil(3 * share)) : null;
+
+function MoodYear({ year }) {
+  const ratings = useLiveQuery(ratingsQuery(year));
+  const { average, days } = overallMood(ratings ?? new Map());
+  return (
+    <MetricYear
+      year={year}
+      name="Mood"
+      summary={
+        ratings &&
+        (days ? `Average ${averageText(average)} over ${counted(days, "day")}` : "No days rated")
+      }
+      filters={days > 0 && { rated: 1 }}
+      colorOf={(day) => (ratings?.has(day) ? moodOf(ratings.get(day)).color : null)}
+      describe={(day) => spokenRating(ratings?.get(day))}
+    />
+  );
+}
+
+function DailiesYear({ year }) {
+  const histories = useHabitHistories() ?? [];
+  return (
+    <MetricYear
+      year={year}
+      name="Dailies done"
+      summary={tallyText(tallyOf(histories, year))}
+      colorOf={(day) => {
+        const { completed, total } = progressOn(histories, day);
+        return shadeOf(ACCENTS.Blue, completed / total);
+      }}
+      describe={(day) => {
+        const { completed, total } = progressOn(histories, day);
+        return total > 0 ? `${completed} of ${total} done` : "Nothing due";
+      }}
+    />
+  );
+}
+
+function WrittenYear({ year }) {
+  const days = useLiveQuery(writtenDaysQuery(year));
+  return (
+    <MetricYear
+      year={year}
+      name="Entries written"
+      summary={days && `${counted(days.size, "entry", "entries")} written`}
+      filters={days?.size > 0 && { written: 1 }}
+      colorOf={(day) => (days?.has(day) ? ACCENTS.Violet : null)}
+      describe={(day) => (days?.has(day) ? "Written" : "Nothing written")}
+    />
+  );
+}
+
+function PhotosYear({ year }) {
+  const counts = useLiveQuery(photoCountsQuery(year));
+  const countOn = (day) => counts?.get(day) ?? 0;
+  return (
+    <MetricYear
+      year={year}
+      name="Photos"
+      summary={counts && `${counted(totalOf(counts), "photo")} on ${counted(counts.size, "day")}`}
+      filters={counts?.size > 0 && { photos: 1 }}
+      colorOf={(day) => shadeOf(ACCENTS.Pink, countOn(day) / PHOTOS_FOR_FULL_COLOR)}
+      describe={(day) => counted(countOn(day), "photo")}
+    />
+  );
+}
+
+export function TagYear({ year, tag }) {
+  const moodDays = useLiveQuery(moodDaysQuery(year));
+  const days = new Set(moodDays?.daysByTag.get(tag.id));
+  return (
+    <MetricYear
+      year={year}
+      name={tag.name}
+      summary={moodDays && `Used on ${counted(days.size, "day")}`}
+      filters={days.size > 0 && { tagId: tag.id }}
+      colorOf={(day) => (days.has(day) ? tag.color : null)}
+      describe={(day) => `${days.has(day) ? "With" : "Without"} ${tag.name}`}
+    />
+  );
+}
+
+export function HabitYear({ year, history }) {
+  const { name, days, filters } = habitSubject(history, year);
+  return (
+    <MetricYear
+      year={year}
+      name={name}
+      summary={`Done on ${counted(days.length, "day")}`}
+      filters={days.length > 0 && filters}
+      {...useHabitCells(history)}
+    />
+  );
+}
