@@ -1,5 +1,5 @@
 import { placeAt, twinOf } from "../domain/places/place";
-import { placeNameSchema } from "../domain/places/schema";
+import { namingSchema } from "../domain/places/schema";
 import { accept } from "../domain/refusal";
 import { readEntry, writeEntryFields } from "../storage/entries";
 import {
@@ -33,7 +33,7 @@ export const choosePlace = (journal, date, locationId) =>
 
 /** Gives the day a place at a `fix`, or with no fix a typed one. One that is saved is reused. */
 export async function addPlace(journal, date, { name, fix }) {
-  const place = checked(placeAt(fix, name));
+  const place = accept(namingSchema, placeAt(fix, name));
   await editEntry(journal, date, {}, async (tx) => {
     const twin = twinOf(place, await readLocations(tx));
     const kept = twin ? joined(twin, place) : { ...place, id: tx.newId() };
@@ -44,7 +44,7 @@ export async function addPlace(journal, date, { name, fix }) {
 
 /** If the new name makes it the twin of another place, the two become one. */
 export async function renamePlace({ database }, place, name) {
-  const renamed = checked({ ...place, name });
+  const renamed = accept(namingSchema, { ...place, name });
   await database.write(async (tx) => {
     const twin = twinOf(renamed, await readLocations(tx));
     await putLocations(tx, [twin ? joined(twin, renamed) : renamed]);
@@ -56,8 +56,6 @@ export async function renamePlace({ database }, place, name) {
 
 /** Its days stay, with no place. */
 export const erasePlace = ({ database }, id) => database.write((tx) => deleteLocation(tx, id));
-
-const checked = (place) => ({ ...place, name: accept(placeNameSchema(place), place.name) });
 
 /** A typed place gains the coordinates of its twin. */
 const joined = (saved, { lat, lng, manual }) =>

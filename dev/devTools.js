@@ -20,6 +20,7 @@ export function createDevTools(journalStore) {
 
   return {
     controls,
+    files: browserPorts.files,
     /** Replaces the journal with an export. Its photos get painted pictures. */
     load: async (exported) => (await loaders()).loadWithPictures(await opened(), exported),
     /** Loads one of SAMPLES by its key. `options` may set `seed`, or any of its sizes. */

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { removePhoto } from "../actions/photos";
 import { confirm } from "../context/overlays";
 import { albumQuery } from "../storage/photos";
@@ -12,16 +12,23 @@ export function usePhotoViewer() {
   const perform = usePerform();
   const photos = useLiveQuery(albumQuery);
   const [shownId, setShownId] = useState(useLocalSearchParams().id);
+  const galleryRef = useRef(null);
+  const [isEnlarged, setIsEnlarged] = useState(false);
   const [isRemoving, setIsRemoving] = useState(false);
   const index = photos?.findIndex(({ id }) => id === shownId);
   const photo = photos?.[index];
+  const show = (next) => setShownId(photos[next].id);
 
   return {
-    photos,
+    stage: { galleryRef, photos, index, isEnlarged, onIndexChange: show },
     photo,
-    index,
     isUnknown: index === -1 && !isRemoving,
-    show: (next) => setShownId(photos[next].id),
+    toggleZoom: () => setIsEnlarged(!isEnlarged),
+    step(by) {
+      setIsEnlarged(false);
+      show(index + by);
+      galleryRef.current?.setIndex(index + by);
+    },
     async remove() {
       const where =
         photo.backupState === "uploaded" ? "your journal and its backup" : "your journal";

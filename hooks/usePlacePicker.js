@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { addPlace, choosePlace, locate } from "../actions/places";
 import { useJournal } from "../context/journal";
 import { placeAt, placesMatching, placesNear, twinOf } from "../domain/places/place";
-import { placeNameSchema } from "../domain/places/schema";
+import { namingSchema } from "../domain/places/schema";
 import { tidyName } from "../domain/text";
 import { placeUsesQuery } from "../storage/locations";
 import { useLiveQuery } from "./useLiveQuery";
@@ -19,8 +19,8 @@ export function usePlacePicker(date, onClose) {
 
   const name = tidyName(text);
   const draft = placeAt(fix, name);
-  const error = name ? placeNameSchema(draft).safeParse(name).error?.issues[0].message : undefined;
-  const offered = fix ? placesNear(fix, places) : placesMatching(name, places);
+  const error = name ? namingSchema.safeParse(draft).error?.issues[0].message : undefined;
+  const offered = fix ? placesNear(fix, places) : placesMatching(places, name);
   const twin = name && twinOf(draft, places);
 
   function choose(locationId) {
@@ -38,7 +38,7 @@ export function usePlacePicker(date, onClose) {
     isLocating,
     fix,
     trouble,
-    canAdd: !error && Boolean(fix || (name && !twin)),
+    canAdd: Boolean(fix || (name && !twin)),
     setText,
     choose,
     add,

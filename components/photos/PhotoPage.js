@@ -2,20 +2,23 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Trash from "lucide-react-native/icons/trash";
+import ZoomIn from "lucide-react-native/icons/zoom-in";
+import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { StyleSheet, View } from "react-native";
 import { useDateFormats, usePorts, useToday } from "../../context/journal";
 import { space } from "../../design";
 import { momentOf } from "../../domain/photos/picture";
-import { BACKUP_WORDS } from "../../domain/photos/words";
+import { BACKUP_WORDS, spokenPhoto } from "../../domain/photos/words";
 import { withThousands } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { usePhotoViewer } from "../../hooks/usePhotoViewer";
 import { Button, NotFoundPage, PageHeader, RoundButton } from "../ui";
 import { Darkroom } from "./Darkroom";
-import { PhotoImage } from "./PhotoImage";
+import { PhotoStage } from "./PhotoStage";
 
 export function PhotoPage() {
-  const { photos, photo, index, isUnknown, show, remove } = usePhotoViewer();
+  const { stage, photo, isUnknown, step, toggleZoom, remove } = usePhotoViewer();
+  const { photos, index, isEnlarged } = stage;
   const { clock } = usePorts();
   const formats = useDateFormats();
   const today = useToday();
@@ -39,6 +42,11 @@ export function PhotoPage() {
       title={formats.nearby(photo.entryDate, today)}
       subtitle={facts.filter(Boolean).join(" · ")}
     >
+      <RoundButton
+        icon={isEnlarged ? ZoomOut : ZoomIn}
+        label={isEnlarged ? "Zoom out" : "Zoom in"}
+        onPress={toggleZoom}
+      />
       <RoundButton icon={Trash} label="Remove photo" onPress={remove} />
     </PageHeader>
   );
@@ -48,7 +56,7 @@ export function PhotoPage() {
         icon={ChevronLeft}
         label="Previous photo"
         disabled={index === 0}
-        onPress={() => show(index - 1)}
+        onPress={() => step(-1)}
       />
       <Button
         kind="second"
@@ -62,14 +70,14 @@ export function PhotoPage() {
         icon={ChevronRight}
         label="Next photo"
         disabled={index === photos.length - 1}
-        onPress={() => show(index + 1)}
+        onPress={() => step(1)}
       />
     </View>
   );
 
   return (
     <Darkroom header={header} footer={footer}>
-      <PhotoImage full photo={photo} />
+      <PhotoStage {...stage} label={spokenPhoto(photo, formats)} />
     </Darkroom>
   );
 }

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { useDateFormats } from "../../context/journal";
 import { ON_PHOTO, radius, space } from "../../design";
-import { BACKUP_WORDS } from "../../domain/photos/words";
+import { spokenPhoto } from "../../domain/photos/words";
 import { Icon, Touchable } from "../ui";
 import { PhotoImage } from "./PhotoImage";
 
@@ -16,15 +16,11 @@ const BACKUP_MARKS = { pending: CloudUpload, failed: CloudAlert };
 export function PhotoThumbnail({ photo, style, children }) {
   const styles = useStyles();
   const mark = BACKUP_MARKS[photo.backupState];
-  const spoken = [
-    `Photo from ${useDateFormats().full(photo.entryDate)}`,
-    photo.missing && "Not on this phone",
-    BACKUP_WORDS[photo.backupState],
-  ];
+  const formats = useDateFormats();
 
   return (
     <Touchable
-      label={spoken.filter(Boolean).join(". ")}
+      label={spokenPhoto(photo, formats)}
       onPress={() => router.navigate(`/photo/${photo.id}`)}
       style={[styles.frame, style]}
     >

@@ -12,6 +12,7 @@ import { coordinatesText } from "../../domain/places/place";
 import { counted } from "../../domain/text";
 import { usePlacePicker } from "../../hooks/usePlacePicker";
 import { Icon, Row, Rows, Sheet, Text, TextField } from "../ui";
+import { MapCard } from "./MapCard";
 import { PlaceRow } from "./PlaceRow";
 
 const MOST_OFFERED = 20;
@@ -62,6 +63,16 @@ export function PlaceSheet({ date, current, onClose }) {
           ))}
         </Rows>
       )}
+      {fix && (
+        <MapCard place={fix}>
+          <Row
+            icon={LocateOff}
+            title="Don’t use my location"
+            end={null}
+            onPress={picker.forgetFix}
+          />
+        </MapCard>
+      )}
     </Sheet>
   );
 }
@@ -79,12 +90,11 @@ function ActionRows({ picker, hasPlace }) {
           title={name ? `Add “${name}”` : "Add this spot"}
           detail={fix && coordinatesText(fix)}
           end={null}
+          disabled={Boolean(picker.error)}
           onPress={picker.add}
         />
       )}
-      {fix ? (
-        <Row icon={LocateOff} title="Don’t use my location" end={null} onPress={picker.forgetFix} />
-      ) : (
+      {!fix && (
         <Row
           icon={LocateFixed}
           title={isLocating ? "Finding where you are…" : "Use my location"}

@@ -23,6 +23,7 @@ export { PeriodPager } from "./PeriodPager";
 export { DateDialog, DateRow, TimeRow } from "./pickers";
 export { RoundButton } from "./RoundButton";
 export { Row, Rows, SwitchRow } from "./Rows";
+export { SearchableRows } from "./SearchableRows";
 export { Segments } from "./Segments";
 export { Sheet } from "./Sheet";
 export { Text } from "./Text";

@@ -28,3 +28,12 @@ export const BACKUP_WORDS = {
   uploaded: "Backed up",
   failed: "Backup failed, will try again",
 };
+
+export const spokenPhoto = ({ entryDate, missing, backupState }, formats) =>
+  [
+    `Photo from ${formats.full(entryDate)}`,
+    missing && "Not on this phone",
+    BACKUP_WORDS[backupState],
+  ]
+    .filter(Boolean)
+    .join(". ");

@@ -43,7 +43,7 @@ export function twinOf(place, places) {
 /** A place at a fix, or with no fix a typed one. */
 export const placeAt = (fix, name) => ({ name, lat: 0, lng: 0, ...fix, manual: !fix });
 
-export function placesMatching(text, places) {
+export function placesMatching(places, text) {
   const wanted = foldForSearch(tidyName(text));
   return places.filter((place) => foldForSearch(placeName(place)).includes(wanted));
 }

@@ -12,8 +12,10 @@ export const locationSchema = z.object({
 });
 
 const givenName = nameSchema(80, "Give the place a name.");
-const anyName = z.string().overwrite(tidyName);
+const optionalName = z.preprocess((name) => tidyName(name) || undefined, givenName.default(""));
 
-/** For a name that a person gives to that place. Only a fix may go without. */
-export const placeNameSchema = ({ name, manual }) =>
-  manual || tidyName(name) ? givenName : anyName;
+/** A place as a person names it. Only a fix may go without. */
+export const namingSchema = z.discriminatedUnion("manual", [
+  z.looseObject({ manual: z.literal(true), name: givenName }),
+  z.looseObject({ manual: z.literal(false), name: optionalName }),
+]);

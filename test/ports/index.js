@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { createMemoryNotifier } from "../../dev/standIns/memoryNotifier";
 import { wallClockAt } from "../../domain/zones";
 import { createFiles } from "./files";
+import { createImages } from "./images";
 import { createSqlite } from "./sqlite";
 
 /** One phone for a test: real SQLite, files and hashes in `folder`, and a clock that is set by hand. */
@@ -11,6 +12,7 @@ export function createTestPorts(folder, { now = "2025-03-07T12:00:00Z", timeZone
   const appState = createStore(() => "active");
   const isOnline = createStore(() => true);
   const values = createMemory();
+  const files = createFiles(folder);
 
   return {
     clock: createClock(new Date(now), timeZone),
@@ -19,9 +21,10 @@ export function createTestPorts(folder, { now = "2025-03-07T12:00:00Z", timeZone
       randomHex: (byteCount) => randomBytes(byteCount).toString("hex"),
       sha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
     },
-    files: createFiles(folder),
+    files,
     haptics: { tap() {} },
     imageCache: { clear: async () => {} },
+    images: createImages(files),
     keyValue: {
       getItem: values.get,
       setItem: values.set,
