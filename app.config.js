@@ -31,6 +31,7 @@ module.exports = {
     ["expo-router", { sitemap: false }],
     "expo-localization",
     "expo-sqlite",
+    "./scripts/withBackupRules",
     [
       "expo-splash-screen",
       {

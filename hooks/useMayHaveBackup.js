@@ -1,17 +1,16 @@
 import { useEffect, useState } from "react";
-import { readOwnInstall } from "../backup/installs";
-import { usePorts, useSetting } from "../context/journal";
+import { ownInstallOf } from "../backup/installs";
+import { useJournal } from "../context/journal";
 
 /** Whether this phone may ever have uploaded a photo. If that cannot be read, it may. */
 export function useMayHaveBackup() {
-  const ports = usePorts();
-  const installId = useSetting("installId");
+  const journal = useJournal();
   const [mayHave, setMayHave] = useState(false);
 
   useEffect(() => {
-    readOwnInstall(ports, installId)
+    ownInstallOf(journal)
       .then(Boolean, () => true)
       .then(setMayHave);
-  }, [ports, installId]);
+  }, [journal]);
   return mayHave;
 }

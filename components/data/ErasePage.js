@@ -1,9 +1,10 @@
 import FileArchive from "lucide-react-native/icons/file-archive";
+import { counted } from "../../domain/text";
 import { useExport } from "../../hooks/useExport";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useMayHaveBackup } from "../../hooks/useMayHaveBackup";
 import { recordCountsQuery } from "../../storage/records";
-import { Card, Heading, Page, PageHeader, Row, Rows, Text } from "../ui";
+import { Card, Page, PageHeader, Row, Rows, Text } from "../ui";
 import { EraseConfirmation } from "./EraseConfirmation";
 import { ProgressCard } from "./ProgressCard";
 import { RecordCounts } from "./RecordCounts";
@@ -23,11 +24,13 @@ export function ErasePage() {
       {counts && (
         <>
           <Card>
-            <Heading title="This cannot be undone" />
+            <Text variant="title" role="heading" aria-level={2}>
+              {counts.entries > 0 ? counted(counts.entries, "day") : "Everything"} will go
+            </Text>
             <RecordCounts counts={counts} />
             <Text tone="second">
               Your whole journal will be deleted from this phone, with your settings, PIN and
-              reminders. Exports that you have saved elsewhere stay.
+              reminders. This cannot be undone.
             </Text>
             {mayHaveBackup && (
               <Text tone="second">

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Image from "lucide-react-native/icons/image";
@@ -7,7 +8,7 @@ import Share from "lucide-react-native/icons/share";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import { usePorts, useSetting } from "../../context/journal";
-import { Page, PageHeader, Rows, Text } from "../ui";
+import { Page, PageHeader, Row, Rows, Text } from "../ui";
 import { Fact } from "./Fact";
 
 export function PrivacyPage() {
@@ -17,7 +18,7 @@ export function PrivacyPage() {
   return (
     <Page header={<PageHeader back title="Privacy" />}>
       <Text variant="title">Your journal lives on this phone.</Text>
-      <Text tone="second">There is no account, no advertising and no tracking.</Text>
+      <Text tone="second">No account, no adverts, no tracking.</Text>
 
       <Rows title="What is stored">
         <Fact icon={BookOpen} title="Your days">
@@ -58,6 +59,7 @@ export function PrivacyPage() {
           Dayhue keeps no hidden copy of what you delete, and removes its backed-up photos too. It
           cannot reach the exports you have saved, or your phone’s older backups.
         </Fact>
+        <Row danger title="Delete all data" onPress={() => router.navigate("/settings/erase")} />
       </Rows>
     </Page>
   );

@@ -4,9 +4,11 @@ import { RECORD_NOUNS } from "../../domain/formats/preview";
 import { counted, withThousands } from "../../domain/text";
 import { Text } from "../ui";
 
-/** How many there are of each kind of record, leaving out those that there are none of. */
+/** What a journal holds besides its days, which stand above it as the large figure. */
 export function RecordCounts({ counts }) {
-  const shown = Object.entries(RECORD_NOUNS).filter(([list]) => counts[list] > 0);
+  const shown = Object.entries(RECORD_NOUNS).filter(
+    ([list]) => list !== "entries" && counts[list] > 0,
+  );
   if (shown.length === 0) return null;
 
   return (
@@ -30,6 +32,6 @@ export function RecordCounts({ counts }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", marginRight: -space.sm, rowGap: space.md },
-  count: { minWidth: "25%", paddingRight: space.xs },
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md },
+  count: { minWidth: "33.3%", paddingRight: space.xs },
 });

@@ -10,13 +10,14 @@ import { Fact } from "../data";
 import { Rows } from "../ui";
 
 const NAMED_LEFT_OUT = 5;
+const UNBREAKABLE_SPACE = "\u00a0";
 
 /** What a restore does, in words that are as true before it as after. */
-export function OutcomeRows({ title, outcome }) {
+export function OutcomeRows({ title, outcome, isAllNew }) {
   const { added, filledDays, clashes, photosWithoutPicture, leftOut, hasChanges } = outcome;
   const news = Object.entries(RECORD_NOUNS)
     .filter(([list]) => added[list] > 0)
-    .map(([list, noun]) => counted(added[list], noun));
+    .map(([list, noun]) => counted(added[list], noun).replace(" ", UNBREAKABLE_SPACE));
 
   return (
     <Rows title={title}>
@@ -27,7 +28,7 @@ export function OutcomeRows({ title, outcome }) {
       )}
       {hasChanges && (
         <Fact icon={CalendarPlus} title="New to this phone">
-          {news.join(", ") || "Only details of what is here already"}.
+          {isAllNew ? "All of it. Nothing clashes" : news.join(", ") || "A few details"}.
         </Fact>
       )}
       {filledDays > 0 && (

@@ -34,7 +34,7 @@ function stepOf({ fileName, offer, outcome, problem, progress, cancel, choose, r
   if (offer) {
     return {
       name: "preview",
-      body: <RestorePreview fileName={fileName} offer={offer} />,
+      body: <RestorePreview fileName={fileName} offer={offer} onChoose={choose} />,
       footer: offer.outcome.hasChanges
         ? footerOf("Restore", restore)
         : footerOf("Choose another file", choose),

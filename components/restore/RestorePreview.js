@@ -4,13 +4,14 @@ import { useDateFormats } from "../../context/journal";
 import { radius } from "../../design";
 import { counted } from "../../domain/text";
 import { RecordCounts } from "../data";
-import { Card, Text } from "../ui";
+import { Button, Card, Text } from "../ui";
 import { OutcomeRows } from "./OutcomeRows";
 
-export function RestorePreview({ fileName, offer: { contents, outcome } }) {
+export function RestorePreview({ fileName, offer: { contents, outcome }, onChoose }) {
   const { counts, firstDate, lastDate, ratingCounts } = contents;
   const formats = useDateFormats();
   const ends = [...new Set([firstDate, lastDate])].filter(Boolean).map(formats.shortWithYear);
+  const isAllNew = Object.keys(counts).every((list) => outcome.added[list] === counts[list]);
 
   return (
     <>
@@ -23,9 +24,10 @@ export function RestorePreview({ fileName, offer: { contents, outcome } }) {
           {firstDate && <Text tone="second">{ends.join(" – ")}</Text>}
         </View>
         {ratingCounts.some(Boolean) && <MoodBand ratingCounts={ratingCounts} />}
-        <RecordCounts counts={{ ...counts, entries: 0 }} />
+        <RecordCounts counts={counts} />
       </Card>
-      <OutcomeRows title="If you restore it" outcome={outcome} />
+      <OutcomeRows title="If you restore it" outcome={outcome} isAllNew={isAllNew} />
+      {outcome.hasChanges && <Button kind="quiet" title="Choose another file" onPress={onChoose} />}
     </>
   );
 }

@@ -15,11 +15,16 @@ const sixDigitColor = (color) =>
     ? color.replace(/^#(\w)(\w)(\w)$/, "#$1$1$2$2$3$3").replace(/^(#\w{6})\w\w$/, "$1")
     : color;
 
+/** SQLite takes this character for the end of the text. */
+const withoutNul = (text) => (typeof text === "string" ? text.replaceAll("\0", "") : text);
+
 const FIELD_SPELLINGS = new Map([
   ["id", plainId],
   ["habitId", plainId],
   ["locationId", plainId],
   ["tagIds", (ids) => (Array.isArray(ids) ? [...new Set(ids.map(plainId))] : ids)],
+  ["noteHtml", withoutNul],
+  ["note", withoutNul],
   ["color", sixDigitColor],
   ["pauses", eachOf((pause) => ({ to: null, ...pause }))],
   ["earlierPlans", eachOf((plan) => respelt(plan, "habits"))],
