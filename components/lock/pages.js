@@ -14,11 +14,11 @@ import { NEW_PIN } from "./PinRecovery";
 export function AppLockPage() {
   // As it was on opening, so that the page holds still while it leaves.
   const [wasOn] = useState(useSetting("lockEnabled"));
-  const newPin = useNewPin("Choose a PIN", () => finish("App Lock is on."));
+  const newPin = useNewPin("Choose a PIN", goBack);
   const currentPin = useCurrentPin({
     hint: "This turns App Lock off.",
     action: turnLockOff,
-    onDone: () => finish("App Lock is off."),
+    onDone: goBack,
   });
   return (
     <Page header={<PageHeader back title="App Lock" />}>
@@ -31,7 +31,10 @@ export function ChangePinPage() {
   const { biometrics } = useJournal().ports;
   const biometricsName = useBiometricsName();
   const [isOwner, setIsOwner] = useState(false);
-  const newPin = useNewPin(NEW_PIN, () => finish("Your PIN is changed."));
+  const newPin = useNewPin(NEW_PIN, () => {
+    goBack();
+    announce("Your PIN is changed.");
+  });
   const currentPin = useCurrentPin({
     hint: "First, the one you use now.",
     action: provePin,
@@ -63,9 +66,4 @@ function useCurrentPin({ hint, action, onDone }) {
     secondsBlocked: useSecondsBlocked(),
     onPin: (pin) => action(journal, pin).then(onDone),
   };
-}
-
-function finish(message) {
-  goBack();
-  announce(message);
 }

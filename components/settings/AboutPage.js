@@ -1,14 +1,32 @@
 import Constants from "expo-constants";
+import { router } from "expo-router";
+import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
-import { Mark, Page, PageHeader, Row, Rows, Text } from "../ui";
+import { Icon, Mark, Page, PageHeader, Row, Rows, Text } from "../ui";
 
 const CREDITS = [
-  { title: "Map", detail: "Made with Natural Earth, in the public domain" },
-  { title: "Town names", detail: "From GeoNames (geonames.org), under CC BY 4.0" },
-  { title: "Typeface", detail: "Inter, under the SIL Open Font License" },
-  { title: "Icons", detail: "Lucide, under the ISC License" },
-  { title: "Built with", detail: "React Native, Expo, SQLite and other open-source work" },
+  {
+    title: "Map",
+    detail: "Made with Natural Earth, in the public domain",
+    url: "https://www.naturalearthdata.com",
+  },
+  {
+    title: "Town names",
+    detail: "From GeoNames (geonames.org), under CC BY 4.0",
+    url: "https://www.geonames.org",
+  },
+  {
+    title: "Typeface",
+    detail: "Inter, under the SIL Open Font License",
+    url: "https://rsms.me/inter",
+  },
+  { title: "Icons", detail: "Lucide, under the ISC License", url: "https://lucide.dev" },
+  {
+    title: "Built with",
+    detail: "React Native, Expo, SQLite and other open-source work",
+    url: "https://expo.dev",
+  },
 ];
 
 export function AboutPage() {
@@ -27,8 +45,14 @@ export function AboutPage() {
         </Text>
       </View>
       <Rows title="With thanks">
-        {CREDITS.map((credit) => (
-          <Row key={credit.title} {...credit} />
+        {CREDITS.map(({ url, ...credit }) => (
+          <Row
+            key={credit.title}
+            role="link"
+            end={<Icon glyph={ArrowUpRight} size={18} tone="muted" />}
+            onPress={() => router.navigate(url)}
+            {...credit}
+          />
         ))}
       </Rows>
     </Page>

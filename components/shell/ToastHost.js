@@ -61,10 +61,12 @@ function Toast({ message, action, isWarning }) {
       role={isWarning ? "alert" : "status"}
       style={[styles.toast, { marginHorizontal: margin }]}
     >
-      {isWarning && <Icon glyph={CircleAlert} tone="onMain" />}
-      <Text tone="onMain" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.words}>
+        {isWarning && <Icon glyph={CircleAlert} tone="onMain" />}
+        <Text tone="onMain" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && <Button title={action.label} onPress={act} style={styles.action} />}
     </View>
   );
@@ -76,9 +78,18 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.main,
     borderRadius: radius.lg,
     flexDirection: "row",
-    gap: space.md,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     paddingHorizontal: space.base,
   },
+  // The button goes underneath when it would squeeze the words.
+  words: {
+    alignItems: "center",
+    flexBasis: "62%",
+    flexDirection: "row",
+    flexGrow: 1,
+    gap: space.md,
+  },
   message: { flex: 1, paddingVertical: space.md },
-  action: { marginRight: -space.md, maxWidth: "50%", paddingHorizontal: space.md },
+  action: { marginRight: -space.md, paddingHorizontal: space.md },
 }));
