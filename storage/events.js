@@ -29,3 +29,8 @@ export async function putEvents(tx, events) {
   await upsertRows(tx, EVENTS, events);
   tx.touch("events");
 }
+
+export async function removeEventRow(tx, id) {
+  await tx.run("DELETE FROM events WHERE id = ?", [id]);
+  tx.touch("events");
+}

@@ -45,7 +45,6 @@ function lengthText(days) {
 }
 
 const RHYTHMS = {
-  none: () => "Happens once",
   daily: () => "Every day",
   weekly: (first, formats) => `Every ${formats.weekday(weekdayOf(first))}`,
   monthly(first) {
@@ -61,9 +60,8 @@ const RHYTHMS = {
   },
 };
 
-/** "Every Tuesday until Mar 3, 2025". */
+/** For an event that repeats: "Every Tuesday until Mar 3, 2025". */
 export function repeatText({ recurrence, startDate, recurrenceEnd }, formats) {
   const rhythm = RHYTHMS[recurrence](toDay(startDate), formats);
-  const ends = recurrence !== "none" && recurrenceEnd;
-  return ends ? `${rhythm} until ${formats.shortWithYear(recurrenceEnd)}` : rhythm;
+  return recurrenceEnd ? `${rhythm} until ${formats.shortWithYear(recurrenceEnd)}` : rhythm;
 }
