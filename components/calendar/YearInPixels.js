@@ -1,27 +1,23 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
 import { moodOf, spokenRating } from "../../constants/moods";
 import { usePageWidths } from "../../context/appearance";
-import { useDateFormats, useToday } from "../../context/journal";
-import { partsOf, toDate, toDay } from "../../domain/days";
-import { nearestIn, periodsIn } from "../../domain/periods";
+import { useDateFormats } from "../../context/journal";
+import { partsOf, toDate } from "../../domain/days";
+import { periodsIn } from "../../domain/periods";
 import { counted } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { ratingsQuery } from "../../storage/entries";
 import { AxisLabel, DayCells, DayReadout } from "../charts";
-import { MoodLegend } from "../mood";
 
 const NUMBERED_DAYS = [1, 5, 10, 15, 20, 25, 30];
 const [LEFT, TOP, ROW] = [22, 18, 14.5];
 
 /** A column a month and a row a day: grey where unrated, and nothing where there is no such date. */
-export function YearInPixels({ year }) {
+export function YearInPixels({ year, pointedDay, onPoint }) {
   const formats = useDateFormats();
-  const today = toDay(useToday());
   const { columnWidth } = usePageWidths();
   const ratings = useLiveQuery(ratingsQuery(year));
-  const [touchedDay, setTouchedDay] = useState(null);
-  const pointedDay = nearestIn(year, touchedDay ?? today);
 
   const { from, to } = year;
   const months = useMemo(
@@ -43,7 +39,7 @@ export function YearInPixels({ year }) {
         day={pointedDay}
         range={year}
         detail={spokenRating(ratings?.get(pointedDay))}
-        onPoint={setTouchedDay}
+        onPoint={onPoint}
       />
       <DayCells
         label={`Year in Pixels, ${partsOf(from).year}${ratings ? `: ${counted(ratings.size, "day")} rated` : ""}`}
@@ -51,7 +47,7 @@ export function YearInPixels({ year }) {
         frame={frame}
         colorOf={colorOf}
         pointedDay={pointedDay}
-        onPoint={setTouchedDay}
+        onPoint={onPoint}
         onTap={(day) => openDay(toDate(day))}
       >
         {months.map((month, index) => (
@@ -65,7 +61,6 @@ export function YearInPixels({ year }) {
           </AxisLabel>
         ))}
       </DayCells>
-      <MoodLegend />
     </>
   );
 }

@@ -7,6 +7,8 @@ import { CATEGORY_LOOKS } from "./categories";
 
 const MOST_LINES = 5;
 
+const unbroken = (text) => text.replaceAll(" ", "\u00a0");
+
 /** A day's events in small, a line each, inside something that opens the day. */
 export function EventLines({ occurrences, day }) {
   const formats = useDateFormats();
@@ -18,7 +20,7 @@ export function EventLines({ occurrences, day }) {
           <Text variant="label" tone="second" numberOfLines={2} style={styles.words}>
             {occurrence.event.title}
             <Text variant="caption" tone="muted">
-              {` · ${yearsText(occurrence) ?? timeTextOn(occurrence, day, formats)}`}
+              {` · ${unbroken(yearsText(occurrence) ?? timeTextOn(occurrence, day, formats))}`}
             </Text>
           </Text>
         </View>

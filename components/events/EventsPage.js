@@ -3,7 +3,9 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { ScrollView } from "react-native";
 import { usePageWidths } from "../../context/appearance";
+import { useToday } from "../../context/journal";
 import { space } from "../../design";
+import { toDay } from "../../domain/days";
 import { openNewEvent } from "../../hooks/navigation";
 import { useAgenda } from "../../hooks/useAgenda";
 import { Button, Chip, EmptyNotice, Page, PageHeader, RoundButton } from "../ui";
@@ -12,7 +14,7 @@ import { CATEGORY_LOOKS } from "./categories";
 import { CategoryChips } from "./CategoryChips";
 
 export function EventsPage() {
-  const agenda = useAgenda();
+  const agenda = useAgenda(toDay(useToday()));
   const [category, setCategory] = useState(null);
   const { coming = [], past = [] } = agenda ?? {};
   const isListed = ({ event }) => category === null || event.category === category;

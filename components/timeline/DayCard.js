@@ -3,19 +3,21 @@ import { StyleSheet, View } from "react-native";
 import { useDateFormats, useToday } from "../../context/journal";
 import { space } from "../../design";
 import { toDay } from "../../domain/days";
+import { placeName } from "../../domain/places/place";
 import { openDay } from "../../hooks/navigation";
 import { EventLines } from "../events";
 import { MoodBadge } from "../mood";
 import { Card, Icon, Text, Touchable } from "../ui";
+import { PhotoRow } from "./PhotoRow";
 
 /**
  * A day in a list, from its `preview`; a day with no entry needs only the `date`. A `snippet` is
  * drawn in place of the note's start, and `aside` stands beside the place.
  */
 export function DayCard({ preview, snippet, occurrences = [], aside }) {
-  const { date, rating, bookmarked, noteStart, location, tagNames = [] } = preview;
+  const { date, rating, bookmarked, noteStart, location, tagNames = [], photos = [] } = preview;
   const title = useDateFormats().nearby(date, useToday(), "long");
-  const detail = [location?.name, aside].filter(Boolean).join(" · ");
+  const detail = [location && placeName(location), aside].filter(Boolean).join(" · ");
   const words = snippet || noteStart;
 
   return (
@@ -55,6 +57,7 @@ export function DayCard({ preview, snippet, occurrences = [], aside }) {
           </View>
         )}
       </Touchable>
+      {photos.length > 0 && <PhotoRow photos={photos} most={3} style={styles.photos} />}
     </Card>
   );
 }

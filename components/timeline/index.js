@@ -1,1 +1,3 @@
 export { DayCard } from "./DayCard";
+export { PhotoRow } from "./PhotoRow";
+export { Timeline } from "./Timeline";

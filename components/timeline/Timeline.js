@@ -1,0 +1,80 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import BookOpen from "lucide-react-native/icons/book-open";
+import { memo, useCallback } from "react";
+import { toDay } from "../../domain/days";
+import { useDayPreviews } from "../../hooks/useDayPreviews";
+import { useTimeline } from "../../hooks/useTimeline";
+import { Button, EmptyNotice, useColumnPadding } from "../ui";
+import { TimelineDay } from "./TimelineDay";
+
+// Pages must be asked for in the middle of a fling, not once it has come to rest.
+const AT_ONCE = { minimumViewTime: 0 };
+
+/**
+ * Entries, events and photos, back from the day `top`. `onPass` gets the day that it has been
+ * scrolled to, or null at its start. `clearance` is room to leave under its end.
+ */
+export const Timeline = memo(function Timeline({ top, ...rest }) {
+  const { dates, readMore } = useTimeline(top);
+  return dates && <DayList dates={dates} top={top} onEndReached={readMore} {...rest} />;
+});
+
+function DayList({ dates, top, clearance, onPass, onEndReached }) {
+  const column = useColumnPadding();
+  const { previews, lookAt } = useDayPreviews(dates);
+  const follow = useCallback(
+    ({ viewableItems: [first] }) => {
+      if (!first) return;
+      lookAt(first.index);
+      onPass(first.index === 0 ? null : toDay(first.item));
+    },
+    [lookAt, onPass],
+  );
+  if (!previews) return null;
+
+  return (
+    <FlashList
+      role="group"
+      aria-label="Timeline"
+      data={dates}
+      keyExtractor={(date) => date}
+      renderItem={({ item: date, index }) => (
+        <TimelineDay
+          date={date}
+          dayAbove={index === 0 ? top : toDay(dates[index - 1])}
+          preview={previews.get(date)}
+        />
+      )}
+      ListEmptyComponent={top === null ? NothingYet : NothingEarlier}
+      contentContainerStyle={{ ...column, paddingBottom: column.paddingBottom + clearance }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={3}
+      onViewableItemsChanged={follow}
+      viewabilityConfig={AT_ONCE}
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
+
+function NothingYet() {
+  return (
+    <EmptyNotice
+      icon={BookOpen}
+      title="Your days will gather here"
+      message="Ratings, notes, photos and events, with the newest first."
+    >
+      <Button title="Rate today" onPress={() => router.navigate("/")} />
+    </EmptyNotice>
+  );
+}
+
+function NothingEarlier() {
+  return (
+    <EmptyNotice
+      icon={BookOpen}
+      title="Nothing up to here"
+      message="Choose a later month, or return to today."
+    />
+  );
+}
