@@ -1,6 +1,6 @@
 import { eventFormSchema } from "../domain/events/schema";
 import { accept } from "../domain/refusal";
-import { putEvents, removeEventRow } from "../storage/events";
+import { eventsQuery, putEvents, removeEventRow } from "../storage/events";
 
 /** Stores a new event, or with an `id` changes that whole series. */
 export async function keepEvent({ database }, form, id) {
@@ -8,4 +8,8 @@ export async function keepEvent({ database }, form, id) {
   await database.write((tx) => putEvents(tx, [{ ...choices, id: id ?? tx.newId() }]));
 }
 
-export const eraseEvent = ({ database }, id) => database.write((tx) => removeEventRow(tx, id));
+export function eraseEvent({ database, queries }, id) {
+  const without = (events) => events.filter((event) => event.id !== id);
+  const write = database.write((tx) => removeEventRow(tx, id));
+  return queries.expect(eventsQuery, without, write);
+}

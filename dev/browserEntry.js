@@ -4,10 +4,12 @@ import { launch } from "../launch";
 import { createDevTools } from "./devTools";
 import { DevFrame } from "./panel/DevFrame";
 import { browserPorts } from "./standIns";
+import { dragLikeAFinger } from "./standIns/finger";
 
 // As on a phone, a hidden tab is taken off the screen.
 enableScreens();
 // The sheet library asks by React Native's name, and react-native-web has only an older one.
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
+dragLikeAFinger();
 
 window.dayhueDev = createDevTools(launch(browserPorts, DevFrame));

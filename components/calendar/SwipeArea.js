@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -9,12 +8,10 @@ const GIVE = 0.3;
 
 /** A column that turns like a page: `onStep` gets 1 for a swipe to the left, and -1 to the right. */
 export function SwipeArea({ onStep, style, children }) {
-  const [isHeld, setIsHeld] = useState(false);
   const offset = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function letGo({ translationX }, wasReleased) {
-    setIsHeld(false);
     if (wasReleased && Math.abs(translationX) > FAR_ENOUGH) {
       onStep(-Math.sign(translationX));
       // The new period comes in from the other side.
@@ -27,13 +24,12 @@ export function SwipeArea({ onStep, style, children }) {
     .runOnJS(true)
     .activeOffsetX([-20, 20])
     .failOffsetY([-16, 16])
-    .onStart(() => setIsHeld(true))
     .onUpdate(({ translationX }) => offset.set(translationX * GIVE))
     .onEnd(letGo);
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View style={[styles.column, isHeld && styles.held, style, following]}>
+      <Animated.View style={[styles.column, style, following]}>
         {children}
       </Animated.View>
     </GestureDetector>
@@ -42,6 +38,4 @@ export function SwipeArea({ onStep, style, children }) {
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: space.md },
-  // A swipe must not open the day that it ends on.
-  held: { pointerEvents: "box-only" },
 });
