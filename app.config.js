@@ -31,7 +31,7 @@ module.exports = {
     ["expo-router", { sitemap: false }],
     "expo-localization",
     "expo-sqlite",
-    "./scripts/withBackupRules",
+    require.resolve("./scripts/withBackupRules"),
     [
       "expo-splash-screen",
       {
