@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useAppearance } from "../../context/appearance";
 import { usePorts } from "../../context/journal";
+import { useLock } from "../../context/lock";
 import { useOverlays } from "../../context/overlays";
 import { warn } from "../../context/toasts";
 import { FONT_FILES, font } from "../../design";
@@ -24,8 +25,7 @@ export function NoteSurface({ date, editorRef, focusTurn, onFormats, onFocus, on
   const { colors } = useAppearance();
   const fontScale = Math.min(useWindowDimensions().fontScale, 2);
   const css = pageStyle({ ...look, colors, fontScale });
-  const isFocused = useIsFocused();
-  const isInFront = useOverlays(({ stack }) => stack.length === 0) && isFocused;
+  const isInFront = useIsInFront();
   const [loads, setLoads] = useState(0);
   // The system may end a web view's process to free memory, and then a new one is needed.
   const [life, setLife] = useState(0);
@@ -58,7 +58,7 @@ export function NoteSurface({ date, editorRef, focusTurn, onFormats, onFocus, on
 
   function hear({ type, data }) {
     if (type === "typed") note.type(data);
-    if (type === "tooLong") warn(`${NOTE_TOO_LONG} That was not added.`);
+    if (type === "tooLong") warn(NOTE_TOO_LONG + (data.isRefused ? " That was not added." : ""));
   }
 
   useEffect(() => void restyle(), [css]);
@@ -100,6 +100,13 @@ export function NoteSurface({ date, editorRef, focusTurn, onFormats, onFocus, on
       )}
     </View>
   );
+}
+
+function useIsInFront() {
+  const isFocused = useIsFocused();
+  const isCovered = useOverlays(({ stack }) => stack.length > 0);
+  const isLocked = useLock("isLocked");
+  return isFocused && !isCovered && !isLocked;
 }
 
 const styles = StyleSheet.create({ growing: { minHeight: LEAST_HEIGHT }, filling: { flex: 1 } });

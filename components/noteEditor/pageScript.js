@@ -24,13 +24,14 @@ export const PAGE_SCRIPT = `
     if (kept + [...added].length <= ${LONGEST_NOTE}) return;
     event.preventDefault();
     event.stopPropagation();
-    tell("tooLong");
+    // A word that the keyboard is still composing cannot be held back. It is stored like any other.
+    tell("tooLong", { isRefused: event.defaultPrevented });
   }
 
   // A long paste goes in as one piece. Line by line, the page is laid out again for each.
   function pasteLines(event) {
     const lines = event.clipboardData.getData("text/plain").split(/\\r\\n?|\\n/);
-    refuseIfTooLong(event, lines.join(""));
+    refuseIfTooLong(event, lines.map((text) => text || " ").join(""));
     if (event.defaultPrevented || lines.length < 20) return;
     event.preventDefault();
     event.stopPropagation();

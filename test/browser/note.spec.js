@@ -1,20 +1,10 @@
 import { anEntry } from "../records";
 import { expect, test } from "./fixtures";
+import { paste } from "./paste";
 
 const TODAY = "2027-01-12";
 const notes = (app) => app.query("SELECT date, noteText, status FROM entries");
 const draft = (noteText) => [{ date: TODAY, noteText, status: "draft" }];
-
-const paste = (note, text, html = "") =>
-  note.evaluate(
-    (element, flavours) => {
-      const clipboardData = new DataTransfer();
-      Object.entries(flavours).forEach(([type, data]) => clipboardData.setData(type, data));
-      const options = { clipboardData, bubbles: true, cancelable: true };
-      element.dispatchEvent(new ClipboardEvent("paste", options));
-    },
-    { "text/plain": text, "text/html": html },
-  );
 
 async function expand(app) {
   await app.button("Expand to full screen").click();
