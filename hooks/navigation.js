@@ -7,7 +7,7 @@ export const openDay = (date) => router.push(`/day/${date}`);
 
 /** With a `promptId`, the editor adds that prompt to the note. */
 export const openEditor = (date, params) =>
-  router.push({ pathname: "/entry/[date]", params: { date, ...params } });
+  router.navigate({ pathname: "/entry/[date]", params: { date, ...params } });
 
 /** Lists the days behind a figure. Takes Search's filters. */
 export const openDays = (filters) => router.push({ pathname: "/search", params: filters });

@@ -1,4 +1,3 @@
-import { useNavigation } from "expo-router";
 import { bookmarkDay, completeEntry } from "../actions/entries";
 import { eraseEntry } from "../actions/eraseEntry";
 import { storeNote } from "../actions/notes";
@@ -7,7 +6,7 @@ import { announce } from "../context/toasts";
 import { hasContent } from "../domain/entries/entry";
 import { whatErasingTakes } from "../domain/entries/words";
 import { hasWords } from "../domain/notes/text";
-import { goBack } from "./navigation";
+import { useClose } from "./useClose";
 import { useTypedNote } from "./useNoteText";
 import { usePerform } from "./usePerform";
 import { useRatingField } from "./useRatingField";
@@ -15,13 +14,10 @@ import { useRatingField } from "./useRatingField";
 export function useEntryEditor(entry) {
   const { date } = entry;
   const perform = usePerform();
-  const navigation = useNavigation();
+  const close = useClose();
   const ratingField = useRatingField(entry);
   const isWritten = useTypedNote(date, ({ html }) => hasWords(html)) ?? entry.noteText !== "";
   const isFilled = isWritten || hasContent({ ...entry, noteText: "", rating: ratingField.rating });
-
-  // After a second tap, or Back during a slow write, the editor has gone already.
-  const close = () => navigation.isFocused() && goBack();
 
   return {
     ratingField,

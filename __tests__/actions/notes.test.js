@@ -39,6 +39,14 @@ test.each(["inactive", "background"])("going %s stores each day's text at once",
   expect([await textOn(journal, YESTERDAY), await textOn(journal, TODAY)]).toEqual(["Then", "Now"]);
 });
 
+test("a key that arrives in the background waits for no timer", async () => {
+  const journal = await open();
+  journal.ports.lifecycle.set("background");
+  typeNote(journal, TODAY, "Late");
+
+  expect(await textOn(journal, TODAY)).toBe("Late");
+});
+
 test("closing the journal stores what is waiting, sanitised", async () => {
   const journal = await open();
   typeNote(journal, TODAY, '<div style="color:red">Last words<img src="x"></div>');

@@ -1,4 +1,4 @@
-import { goBack } from "../../hooks/navigation";
+import { useClose } from "../../hooks/useClose";
 import { useEditedEntry } from "../../hooks/useEditedEntry";
 import { FullScreenNote } from "../noteEditor";
 import { Button, NotFoundPage, Page } from "../ui";
@@ -6,12 +6,13 @@ import { EditorHeader } from "./EditorHeader";
 
 /** The Full-Screen Editor. */
 export function NotePage() {
+  const close = useClose();
   const entry = useEditedEntry();
   if (!entry) return entry === null && <NotFoundPage />;
 
   const header = (
     <EditorHeader entry={entry}>
-      <Button shape="pill" title="Done" onPress={goBack} />
+      <Button shape="pill" title="Done" onPress={close} />
     </EditorHeader>
   );
   return (
