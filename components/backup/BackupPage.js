@@ -10,6 +10,7 @@ import { returnedText } from "../../domain/backup/words";
 import { useBackup } from "../../hooks/useBackup";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { recoveryTallyQuery } from "../../storage/photoRecovery";
+import { Fact } from "../data/Fact";
 import { NotFoundPage, Page, PageHeader, Row, Rows, SwitchRow } from "../ui";
 import { BackupProgress } from "./BackupProgress";
 import { RecoveryCodeDialog } from "./RecoveryCodeDialog";
@@ -37,16 +38,13 @@ function Backup() {
       </Rows>
       {isOn && tally && <BackupProgress tally={tally} />}
       <Rows title="Your privacy">
-        <Row
-          icon={Picture}
-          title="What leaves this phone"
-          detail="Each photo and the day it belongs to. Never your ratings, notes, habits or places, and no name or email."
-        />
-        <Row
-          icon={Eye}
-          title="Who can see it"
-          detail="Anyone who has your recovery code, and the people who run Dayhue’s server. Photos are encrypted on the way there, but not end to end."
-        />
+        <Fact icon={Picture} title="What leaves this phone">
+          Each photo and its day. Never your ratings, notes, habits, places or name.
+        </Fact>
+        <Fact icon={Eye} title="Who can see it">
+          Anyone with your recovery code, and whoever runs the backup server. Photos are encrypted
+          only on the way there.
+        </Fact>
       </Rows>
       <Rows title="On a new phone">
         {(isOn || hasKeptCopies) && (

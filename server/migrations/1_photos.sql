@@ -52,6 +52,7 @@ CREATE FUNCTION store_photo(
 DECLARE
   had bigint;
   added bigint;
+  install_bytes bigint;
 BEGIN
   IF NOT EXISTS (SELECT FROM installs WHERE id = install) THEN
     INSERT INTO installs (id, key_hash) VALUES (install, caller_hash) ON CONFLICT DO NOTHING;
@@ -73,7 +74,8 @@ BEGIN
     END IF;
   END IF;
 
-  IF count_bytes(install, added) > install_quota OR (SELECT sum(bytes) FROM totals) > server_quota THEN
+  install_bytes := count_bytes(install, added);
+  IF install_bytes > install_quota OR (SELECT sum(bytes) FROM totals) > server_quota THEN
     RAISE SQLSTATE 'DH507';
   END IF;
 END $$;

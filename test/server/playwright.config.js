@@ -1,0 +1,6 @@
+module.exports = {
+  ...require("../../playwright.config"),
+  testDir: ".",
+  testMatch: "*.spec.js",
+  outputDir: "../../test-results/server",
+};
