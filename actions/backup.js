@@ -1,7 +1,7 @@
 import { ensureOwnInstall, ownInstallOf } from "../backup/installs";
 import { askToTryNow } from "../backup/keepTrying";
 import { leaveRemovalTicket } from "../backup/removalTickets";
-import { OWN_BACKUP } from "../constants/backupSecrets";
+import { SECRET_NAMES } from "../constants/secretNames";
 import { recoveryCodeOf } from "../domain/backup/recoveryCode";
 import { Refusal } from "../domain/refusal";
 import {
@@ -37,7 +37,7 @@ export async function removeAllCopies(journal) {
   const { installId } = await requireOwnInstall(journal);
   await database.write(forgetAllCopies);
   await leaveRemovalTicket(ports, installId);
-  await ports.secrets.remove(OWN_BACKUP);
+  await ports.secrets.remove(SECRET_NAMES.ownBackup);
   await database.write(askToTryNow);
 }
 

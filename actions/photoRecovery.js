@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { readSecret, writeSecret } from "../backup/installs";
 import { askToTryNow } from "../backup/keepTrying";
-import { OLD_BACKUP } from "../constants/backupSecrets";
+import { SECRET_NAMES } from "../constants/secretNames";
 import { installOfCode } from "../domain/backup/recoveryCode";
 import { PROBLEM_WORDS } from "../domain/backup/words";
 import { isDate } from "../domain/days";
@@ -16,7 +16,7 @@ export async function startRecovery({ database, ports, settings }, code) {
   const install = installOfCode(code);
   const copies = await listCopies(ports, install);
   if (copies.length === 0) throw new Refusal(WRONG_CODE);
-  await writeSecret(ports, OLD_BACKUP, install);
+  await writeSecret(ports, SECRET_NAMES.oldBackup, install);
   await settings.update({ recoveringFrom: install.installId });
   await database.write(async (tx) => {
     await forgetRecovery(tx);
@@ -28,13 +28,13 @@ export async function startRecovery({ database, ports, settings }, code) {
 /** The photos that have come back stay, and so does the old backup. */
 export async function endRecovery({ database, ports }) {
   await database.write(forgetRecovery);
-  await ports.secrets.remove(OLD_BACKUP);
+  await ports.secrets.remove(SECRET_NAMES.oldBackup);
 }
 
 /** Looks again first, since the old phone may have backed up more. Those are fetched instead. */
 export async function removeOldCopies(journal) {
   const { database, ports, settings } = journal;
-  const install = await readSecret(ports, OLD_BACKUP);
+  const install = await readSecret(ports, SECRET_NAMES.oldBackup);
   if (install === null || install.installId === settings.getState().installId) {
     throw new Refusal("Enter the old phone’s recovery code to remove its copies.");
   }

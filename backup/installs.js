@@ -1,5 +1,5 @@
 // An install is `{ installId, key }`: the name of one phone's backup, and what opens it.
-import { OWN_BACKUP } from "../constants/backupSecrets";
+import { SECRET_NAMES } from "../constants/secretNames";
 import { forgetAllCopies } from "../storage/photoCopies";
 import { createQueue } from "../storage/queue";
 
@@ -13,7 +13,7 @@ export const writeSecret = ({ secrets }, name, value) =>
 
 /** Null if there is none. A keychain can outlive the app, and its key is then another install's. */
 export async function readOwnInstall(ports, installId) {
-  const install = await readSecret(ports, OWN_BACKUP);
+  const install = await readSecret(ports, SECRET_NAMES.ownBackup);
   return install && install.installId === installId ? install : null;
 }
 
@@ -31,6 +31,6 @@ async function createInstall({ database, ports, settings }) {
   const install = { installId: ports.crypto.newId(), key: ports.crypto.randomHex(32) };
   await database.write(forgetAllCopies);
   await settings.update({ installId: install.installId, recoveryCodeSeen: false });
-  await writeSecret(ports, OWN_BACKUP, install);
+  await writeSecret(ports, SECRET_NAMES.ownBackup, install);
   return install;
 }

@@ -1,5 +1,5 @@
 import { imageDimensionsFromData } from "image-dimensions";
-import { OLD_BACKUP } from "../constants/backupSecrets";
+import { SECRET_NAMES } from "../constants/secretNames";
 import { copyIdOf } from "../domain/backup/ids";
 import { rangeOfDate } from "../domain/periods";
 import { photoSchema } from "../domain/photos/schema";
@@ -16,7 +16,7 @@ export function followRecovery(journal) {
   return keepTrying(journal, [], async ({ mayGoOn }) => {
     const copies = await database.read(readWaitingCopies);
     if (copies.length === 0) return;
-    const install = await readSecret(ports, OLD_BACKUP);
+    const install = await readSecret(ports, SECRET_NAMES.oldBackup);
     // The journal has moved to another phone halfway, and the code stayed behind.
     if (install === null) return database.write(forgetRecovery);
 

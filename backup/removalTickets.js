@@ -1,9 +1,11 @@
 // A ticket is an install whose copies are all to be removed. It waits in secure storage, apart from
 // the journal, for as long as that takes.
-import { REMOVAL_TICKETS } from "../constants/backupSecrets";
 import { createQueue } from "../storage/queue";
 import { readOwnInstall, readSecret, writeSecret } from "./installs";
 import { keepTrying } from "./keepTrying";
+
+// Not among SECRET_NAMES, since it must outlive the deletion of all data.
+const REMOVAL_TICKETS = "dayhue.removalTickets";
 
 const enqueue = createQueue();
 
