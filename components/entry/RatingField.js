@@ -13,20 +13,22 @@ export function RatingField({ rating, text, error, type, rate, commit }) {
           <Text variant="section" role="heading" aria-level={2} style={styles.word}>
             {rating ? moodOf(rating).word : "How was it?"}
           </Text>
-          <TextBox
-            label="Rating"
-            inputMode="numeric"
-            returnKeyType="done"
-            selectTextOnFocus
-            invalid={Boolean(error)}
-            value={text}
-            onChange={type}
-            onBlur={commit}
-            style={styles.figure}
-          />
-          <Text variant="label" tone="second">
-            of 10
-          </Text>
+          <View style={styles.outOfTen}>
+            <TextBox
+              label="Rating"
+              inputMode="numeric"
+              returnKeyType="done"
+              selectTextOnFocus
+              invalid={Boolean(error)}
+              value={text}
+              onChange={type}
+              onBlur={commit}
+              style={styles.figure}
+            />
+            <Text variant="label" tone="second">
+              of 10
+            </Text>
+          </View>
         </View>
       </Field>
       <RatingSteps rating={rating} onRate={rate} />
@@ -36,8 +38,9 @@ export function RatingField({ rating, text, error, type, rate, commit }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.sm },
-  line: { alignItems: "center", flexDirection: "row", gap: space.sm },
-  word: { flex: 1 },
+  line: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  word: { flexGrow: 1 },
+  outOfTen: { alignItems: "center", flexDirection: "row", gap: space.sm },
   figure: {
     fontFamily: font.semibold,
     minHeight: TARGET,

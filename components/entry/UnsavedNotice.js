@@ -4,6 +4,9 @@ import { radius, space } from "../../design";
 import { useTypedNote } from "../../hooks/useNoteText";
 import { Card, Icon, Text } from "../ui";
 
+// It stays above the note, and must leave room for it.
+const LARGEST_SCALE = 1.3;
+
 /** Shown for as long as the day's latest words could not be stored. */
 export function UnsavedNotice({ date }) {
   const styles = useStyles();
@@ -11,7 +14,7 @@ export function UnsavedNotice({ date }) {
   return (
     <Card role="alert" aria-live="assertive" style={styles.notice}>
       <Icon glyph={CircleAlert} tone="danger" />
-      <Text variant="label" style={styles.words}>
+      <Text variant="label" maxFontSizeMultiplier={LARGEST_SCALE} style={styles.words}>
         Your latest words are not saved yet. Your phone may be out of space. Leave Dayhue open, and
         it will keep trying.
       </Text>

@@ -86,7 +86,7 @@ export function NoteSurface({ date, editorRef, focusTurn, onFormats, onFocus, on
           initialHeight={LEAST_HEIGHT}
           nestedScrollEnabled={!grows || overflows}
           pasteAsPlainText
-          placeholder="A few words, or as many as you like"
+          placeholder="A word, a line or a page…"
           style={{ maxHeight: look.tallest }}
           textZoom={100}
           useContainer={grows}

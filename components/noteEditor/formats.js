@@ -34,9 +34,6 @@ export const FORMATS = [
     label: "Bullets",
     icon: List,
     isOn: (active) => active.includes(actions.insertBulletsList),
-    toggle(editor) {
-      editor.command(pageCall("leaveHeading"));
-      editor.sendAction(actions.insertBulletsList, "result");
-    },
+    toggle: (editor) => editor.command(pageCall("toggleBullets")),
   },
 ];

@@ -8,6 +8,7 @@ import { LONGEST_NOTE } from "../../domain/notes/limits";
  * does not wait for. So the page reports every change itself.
  */
 export const PAGE_SCRIPT = `
+  const BLANK = "<div><br></div>";
   const content = document.querySelector("[contenteditable]");
   const sheet = document.head.appendChild(document.createElement("style"));
   const app = window.ReactNativeWebView || window.parent;
@@ -43,6 +44,41 @@ export const PAGE_SCRIPT = `
     document.execCommand("insertHTML", false, lines.map(asLine).join(""));
   }
 
+  // pell wraps a bare first letter in a line, which makes a composing keyboard type it twice.
+  function keepOneLine() {
+    const isBlank = content.childNodes.length <= 1 && ["", "<br>", BLANK].includes(content.innerHTML);
+    content.classList.toggle("blank", isBlank);
+    if (!isBlank || content.innerHTML === BLANK) return;
+    content.innerHTML = BLANK;
+    if (document.activeElement === content) getSelection().collapse(content.firstChild);
+  }
+
+  const isHeading = () => /^h\\d$/.test(document.queryCommandValue("formatBlock"));
+  const isBullet = () => document.queryCommandState("insertUnorderedList");
+
+  function lettersBeforeCaret() {
+    const range = document.createRange();
+    range.setStart(content, 0);
+    range.setEnd(getSelection().focusNode, getSelection().focusOffset);
+    return String(range).length;
+  }
+
+  // A line has one shape at a time. A change of shape can throw the caret to the line's start.
+  function shapeLine(shape) {
+    let letters = lettersBeforeCaret();
+    if (isHeading()) document.execCommand("formatBlock", false, "<div>");
+    if (isBullet() || shape === "bullet") document.execCommand("insertUnorderedList");
+    if (shape === "heading") document.execCommand("formatBlock", false, "<h2>");
+    if (!getSelection().isCollapsed || letters === lettersBeforeCaret()) return;
+    const texts = document.createTreeWalker(content, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode() && letters > texts.currentNode.length) {
+      letters -= texts.currentNode.length;
+    }
+    getSelection().collapse(texts.currentNode, letters);
+  }
+
+  keepOneLine();
+  new MutationObserver(keepOneLine).observe(content, { childList: true, subtree: true });
   content.addEventListener("input", () => tell("typed", content.innerHTML));
   content.addEventListener("beforeinput", (event) => refuseIfTooLong(event, event.data || ""));
   document.addEventListener("paste", pasteLines, true);
@@ -60,16 +96,8 @@ export const PAGE_SCRIPT = `
     addFont({ url, weight }) {
       document.fonts.add(new FontFace("Inter", 'url("' + url + '")', { weight }));
     },
-    toggleHeading() {
-      const isHeading = /^h\\d$/.test(document.queryCommandValue("formatBlock"));
-      if (!isHeading && document.queryCommandState("insertUnorderedList")) {
-        document.execCommand("insertUnorderedList");
-      }
-      document.execCommand("formatBlock", false, isHeading ? "<div>" : "<h2>");
-    },
-    leaveHeading() {
-      if (/^h\\d$/.test(document.queryCommandValue("formatBlock"))) this.toggleHeading();
-    },
+    toggleHeading: () => shapeLine(isHeading() ? "plain" : "heading"),
+    toggleBullets: () => shapeLine(isBullet() ? "plain" : "bullet"),
     moveToEnd() {
       let last = content;
       while (last.lastChild && last.lastChild.nodeName !== "BR") last = last.lastChild;

@@ -2,6 +2,8 @@ import { space, type } from "../../design";
 
 const LEAST_LINES = 5;
 
+export const LEAST_HEIGHT = LEAST_LINES * type.note.lineHeight + 2 * space.md;
+
 /** Dresses pell's page as NoteView draws a note. Without `tallest` it fills its web view. */
 export function pageStyle({ colors, ground, fontScale, sidePadding, tallest }) {
   const sizeOf = ({ fontSize, lineHeight, letterSpacing }) => `
@@ -23,7 +25,12 @@ export function pageStyle({ colors, ground, fontScale, sidePadding, tallest }) {
       scrollbar-color: ${colors.edge} transparent;
       scrollbar-width: thin;
     }
-    .pell-content:empty::before { color: ${colors.muted} !important; }
+    .pell-content.blank::before {
+      content: attr(placeholder);
+      color: ${colors.muted};
+      display: block;
+      height: 0;
+    }
     .pell-content * { margin: 0 0 ${space.xs}px; unicode-bidi: plaintext; }
     .pell-content :is(h1, h2, h3) { ${sizeOf(type.section)} margin-top: ${space.md}px; }
     .pell-content > :first-child { margin-top: 0; }
@@ -32,5 +39,3 @@ export function pageStyle({ colors, ground, fontScale, sidePadding, tallest }) {
     .pell-content :is(b, strong, i, em) { font-size: inherit !important; unicode-bidi: normal; }
     .pell-content :is(span, font, u) { all: unset !important; }`;
 }
-
-export const LEAST_HEIGHT = LEAST_LINES * type.note.lineHeight + 2 * space.md;

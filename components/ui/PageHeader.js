@@ -1,33 +1,42 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { TARGET, space } from "../../design";
 import { goBack } from "../../hooks/navigation";
 import { RoundButton } from "./RoundButton";
 import { Text } from "./Text";
 
+// From this size of text, a title between buttons would break mid-word. It goes under them.
+const CROWDING_SCALE = 1.5;
+
 /** A tab's big title, or with `back` a pushed screen's smaller one. Children are its buttons. */
 export function PageHeader({ title, subtitle, back, onBack = goBack, children }) {
+  const { fontScale } = useWindowDimensions();
+  const isCrowded = Boolean(back && children) && fontScale >= CROWDING_SCALE;
+  const titles = (
+    <View>
+      {title ? (
+        <Text variant={back ? "section" : "title"} role="heading" aria-level={1} numberOfLines={2}>
+          {title}
+        </Text>
+      ) : null}
+      {subtitle ? (
+        <Text variant={back ? "caption" : "label"} tone={back ? "muted" : "second"}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+
   return (
-    <View style={styles.header}>
-      {back && <RoundButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.back} />}
-      <View style={styles.titles}>
-        {title ? (
-          <Text
-            variant={back ? "section" : "title"}
-            role="heading"
-            aria-level={1}
-            numberOfLines={2}
-          >
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? (
-          <Text variant={back ? "caption" : "label"} tone={back ? "muted" : "second"}>
-            {subtitle}
-          </Text>
-        ) : null}
+    <View>
+      <View style={styles.header}>
+        {back && (
+          <RoundButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.back} />
+        )}
+        <View style={styles.titles}>{!isCrowded && titles}</View>
+        {children}
       </View>
-      {children}
+      {isCrowded && titles}
     </View>
   );
 }

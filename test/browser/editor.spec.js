@@ -9,8 +9,7 @@ test("Acceptance 3, Invalid rating: it is rejected and Save is disabled", async 
   await app.button("Write").click();
 
   for (const typed of ["0", "11", "7.5", "abc"]) {
-    await app.textbox("Rating").clear();
-    await app.textbox("Rating").pressSequentially(typed);
+    await app.textbox("Rating").fill(typed);
     await expect(page.getByText("Use a whole number from 1 to 10.")).toBeVisible();
     await app.textbox("Rating").blur();
     await expect(app.button("Save")).toBeDisabled();

@@ -111,3 +111,30 @@ test("what is pasted arrives as plain text", async ({ app }) => {
   await expect.poll(() => notes(app)).toEqual(draft("<b>As typed</b>"));
   await expect(app.note().locator("b, h1, img")).toHaveCount(0);
 });
+
+test("a composed first word arrives once, and formats leave the caret in place", async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.start({ records: {} });
+  await app.button("Write").click();
+  await app.note().click();
+  const keyboard = await context.newCDPSession(page);
+  for (const text of ["に", "にほ"]) {
+    await page.clock.runFor(100);
+    await keyboard.send("Input.imeSetComposition", {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  }
+  await page.keyboard.insertText("日本");
+
+  for (const [index, format] of ["Bullets", "Heading", "Bullets", "Bullets"].entries()) {
+    await app.button(format).click();
+    await page.keyboard.type(String(index));
+  }
+  await expect.poll(() => notes(app)).toEqual(draft("日本0123"));
+  await expect(app.note().locator("h2, li")).toHaveCount(0);
+});
