@@ -2,45 +2,44 @@ import { FIRST_DATE, LAST_DATE, toDate, toDay, weekdayOf } from "../domain/days"
 import { averageOf } from "../domain/figures";
 import { historyOf, isCompleted, isLetGo, stateOn } from "../domain/habits/states";
 import { asksNothing, wordsOf } from "../domain/search/filters";
-import { snippetOf } from "../domain/search/snippet";
 import { HOLDS_SOMETHING, dayPreviewsQuery, readDayPreviews } from "./dayPreviews";
 import { readHabits, readLoggedHabits } from "./habits";
-import { readLocations } from "./locations";
+import { placeUsesQuery } from "./locations";
 import { dayNumberOf } from "./sql";
-import { readTags } from "./tags";
+import { tagUsesQuery } from "./tags";
 
-const NOT_ASKED = { isAsked: false, days: [] };
 const HAS_PHOTO = "EXISTS (SELECT 1 FROM photos WHERE entryDate = entries.date)";
 
-/** All that a filter can name. */
+/** All that a filter can name. The most used tags and places come first. */
 export const filterChoicesQuery = {
   key: "filter choices",
-  tables: ["tags", "locations", "habits"],
+  tables: [...tagUsesQuery.tables, ...placeUsesQuery.tables, "habits"],
   read: async (db) => ({
-    tags: await readTags(db),
-    locations: await readLocations(db),
+    tags: (await tagUsesQuery.read(db)).sort((a, b) => b.uses - a.uses),
+    locations: await placeUsesQuery.read(db),
     habits: await readHabits(db),
   }),
 };
 
 /**
- * A search's matches, with `previews`: a map by day number, for the rows from `start` up to `end`
- * alone. They are read together, so that the count and the cards never disagree.
+ * The `total` of days that pass the `filters`, their figures, and the first `end` of those `days`.
+ * `previews` maps the day numbers from row `start` on, with their `noteText` if words were typed.
+ * It is all one read, so that the count and the cards never disagree.
  */
 export const searchQuery = (filters, calendar, { start, end }) => ({
   key: `search ${JSON.stringify([filters, calendar, start, end])}`,
   tables: [...dayPreviewsQuery([]).tables, "habits", "checkIns"],
   fleeting: true,
   async read(db) {
-    if (asksNothing(filters)) return NOT_ASKED;
-    const matches = await readMatches(db, filters, calendar);
-    const dates = matches.days.slice(start, end).map(toDate);
-    const snippets = await readSnippets(db, dates, wordsOf(filters.text));
+    if (asksNothing(filters)) return { filters, days: [] };
+    const { days, ...figures } = await readMatches(db, filters, calendar);
+    const dates = days.slice(start, end).map(toDate);
+    const notes = filters.text.trim() ? await readNoteTexts(db, dates) : {};
     const previews = new Map();
     for (const preview of await readDayPreviews(db, dates)) {
-      previews.set(toDay(preview.date), { ...preview, snippet: snippets.get(preview.date) });
+      previews.set(toDay(preview.date), { ...preview, noteText: notes[preview.date] });
     }
-    return { isAsked: true, ...matches, previews };
+    return { filters, total: days.length, ...figures, days: days.slice(0, end), previews };
   },
 });
 
@@ -97,11 +96,9 @@ async function readHabitTest(db, { habitId, habitSide, nextDay }, calendar) {
   return (day) => histories.some((history) => isOnSide(stateOn(history, nextDay ? day - 1 : day)));
 }
 
-async function readSnippets(db, dates, words) {
-  if (words.length === 0) return new Map();
-  const notes = await db.all(
-    "SELECT date, noteText FROM entries WHERE date IN (SELECT value FROM json_each(?))",
+const readNoteTexts = (db, dates) =>
+  db.json(
+    `SELECT json_group_object(date, noteText) FROM entries
+     WHERE date IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(dates)],
   );
-  return new Map(notes.map(({ date, noteText }) => [date, snippetOf(noteText, words)]));
-}

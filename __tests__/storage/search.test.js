@@ -111,8 +111,7 @@ describe("filters", () => {
 
   test("an unrated day is counted, but is no zero in the average", async () => {
     const results = await search(await openTestJournal({ records }), { tagId: work.id });
-    expect(results.days).toHaveLength(3);
-    expect(results).toMatchObject({ ratedDays: 2, average: 6 });
+    expect(results).toMatchObject({ total: 3, ratedDays: 2, average: 6 });
   });
 });
 
@@ -124,7 +123,7 @@ test("the figures cover every result, though only some rows are read", async () 
   const journal = await openTestJournal({ records: { entries } });
   const results = await search(journal, { rated: "1" }, { start: 5, end: 8 });
 
-  expect(results).toMatchObject({ ratedDays: 20, average: 4.4 });
+  expect(results).toMatchObject({ total: 20, ratedDays: 20, average: 4.4 });
   expect(daysOfMonth(results.previews.keys())).toEqual([15, 14, 13]);
 });
 
@@ -143,12 +142,12 @@ test("the days behind each side of a mood link give the link's own figures", asy
   for (const logged of await stored(journal, habitsQuery)) {
     const link = moodLinkOf(historyOf(logged, CALENDAR), ratings);
     for (const habitSide of ["done", "notDone"]) {
-      const { days, average } = await search(journal, {
+      const { total, average } = await search(journal, {
         habitId: logged.habit.id,
         habitSide,
         rated: "1",
       });
-      expect(link[habitSide]).toMatchObject({ days: days.length, average });
+      expect(link[habitSide]).toMatchObject({ days: total, average });
     }
   }
 });

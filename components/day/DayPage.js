@@ -7,7 +7,7 @@ import { hasContent } from "../../domain/entries/entry";
 import { distanceText } from "../../domain/memories";
 import { openEditor } from "../../hooks/navigation";
 import { useDay } from "../../hooks/useDay";
-import { Button, DateDialog, NotFoundPage, Page, PageHeader, Pager, RoundButton } from "../ui";
+import { Button, DateDialog, NotFoundPage, Page, PageHeader, Pager, ToggleButton } from "../ui";
 import { DayContents } from "./DayContents";
 
 export function DayPage() {
@@ -33,12 +33,10 @@ function Day({ date }) {
       <PageHeader back title={distanceText(date, today)}>
         {canEdit && (
           <>
-            <RoundButton
-              role="checkbox"
-              aria-checked={isBookmarked}
+            <ToggleButton
               icon={Bookmark}
-              filled={isBookmarked}
               label="Bookmark"
+              isOn={isBookmarked}
               onPress={toggleBookmark}
             />
             <Button shape="pill" title="Edit" onPress={() => openEditor(date)} />

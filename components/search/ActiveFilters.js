@@ -1,9 +1,10 @@
+import Bookmark from "lucide-react-native/icons/bookmark";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
 import X from "lucide-react-native/icons/x";
 import { Chip, Chips } from "../ui";
 
-const ICONS = { place: MapPin, dates: CalendarDays };
+const ICONS = { bookmarked: Bookmark, place: MapPin, dates: CalendarDays };
 
 export function ActiveFilters({ active, onChange }) {
   if (active.length === 0) return null;

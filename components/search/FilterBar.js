@@ -1,9 +1,9 @@
-import Bookmark from "lucide-react-native/icons/bookmark";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { memo, useState } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { usePageWidths } from "../../context/appearance";
 import { space } from "../../design";
+import { asksNothing } from "../../domain/search/filters";
 import { counted } from "../../domain/text";
 import { Chip } from "../ui";
 import {
@@ -26,16 +26,16 @@ export function FilterBar({ filters, choices, results, onChange }) {
   const OpenSheet = SHEETS[title];
   return (
     <>
-      <Openers bookmarked={filters.bookmarked} onChange={onChange} onOpen={setTitle} />
-      {OpenSheet && choices && (
+      <Openers onOpen={setTitle} />
+      {OpenSheet && choices && results && (
         <OpenSheet
           {...choices}
           filters={filters}
           title={title}
           subtitle={
-            results?.isAsked
-              ? `${counted(results.days.length, "day")} found`
-              : "Choose what to look for"
+            asksNothing(results.filters)
+              ? "Choose what to look for"
+              : `${counted(results.total, "day")} found`
           }
           onChange={onChange}
           onClose={() => setTitle(null)}
@@ -45,7 +45,8 @@ export function FilterBar({ filters, choices, results, onChange }) {
   );
 }
 
-const Openers = memo(function Openers({ bookmarked, onChange, onOpen }) {
+// They share one line, which scrolls when large text needs more.
+const Openers = memo(function Openers({ onOpen }) {
   const { margin } = usePageWidths();
   return (
     <ScrollView
@@ -53,17 +54,21 @@ const Openers = memo(function Openers({ bookmarked, onChange, onOpen }) {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, marginHorizontal: -margin }}
-      contentContainerStyle={{ gap: space.sm, paddingHorizontal: margin }}
+      contentContainerStyle={{ flexGrow: 1, gap: space.sm, paddingHorizontal: margin }}
     >
-      <Chip
-        icon={Bookmark}
-        title="Bookmarks"
-        checked={bookmarked}
-        onPress={() => onChange({ bookmarked: !bookmarked })}
-      />
       {Object.keys(SHEETS).map((title) => (
-        <Chip key={title} title={title} endIcon={ChevronDown} onPress={() => onOpen(title)} />
+        <Chip
+          key={title}
+          title={title}
+          endIcon={ChevronDown}
+          onPress={() => onOpen(title)}
+          style={styles.opener}
+        />
       ))}
     </ScrollView>
   );
+});
+
+const styles = StyleSheet.create({
+  opener: { flexGrow: 1, gap: 2, justifyContent: "center", paddingHorizontal: space.xs },
 });

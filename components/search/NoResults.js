@@ -8,15 +8,15 @@ import { suggestFilters } from "../../domain/search/words";
 import { Button, Chip, Chips, EmptyNotice } from "../ui";
 
 /** Stands in for the list before anything is asked, and when no day passes. */
-export function NoResults({ isAsked, filters, choices, onChange }) {
+export function NoResults({ filters, choices, onChange }) {
   const suggestions = suggestFilters(filters, choices);
   const hasFilters = !asksNothing({ ...filters, text: "" });
-  const notice = noticeFor(isAsked, filters, hasFilters);
+  const notice = noticeFor(filters, hasFilters);
 
   return (
     <View aria-live="polite">
       <EmptyNotice {...notice}>
-        {hasFilters && isAsked ? (
+        {hasFilters ? (
           <Button
             kind="second"
             title="Clear filters"
@@ -42,8 +42,8 @@ export function NoResults({ isAsked, filters, choices, onChange }) {
   );
 }
 
-function noticeFor(isAsked, filters, hasFilters) {
-  if (!isAsked) {
+function noticeFor(filters, hasFilters) {
+  if (asksNothing(filters)) {
     return {
       icon: Search,
       title: "Find a day",

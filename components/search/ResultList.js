@@ -4,17 +4,27 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
 import { DayCard } from "../timeline";
 import { Card, useColumnPadding } from "../ui";
-import { MarkedText } from "./MarkedText";
+import { ActiveFilters } from "./ActiveFilters";
+import { NoResults } from "./NoResults";
 import { ResultsSummary } from "./ResultsSummary";
+import { Snippet } from "./Snippet";
 
+const CARD_HEIGHT = 160;
 const WHILE_FLUNG = { minimumViewTime: 0 };
 // Left on, the list would follow a day that the new results share with the old.
 const FROM_THE_TOP = { disabled: true };
 
-export function ResultList({ filters, results, header, whenEmpty, onLookAt }) {
-  const { days, previews } = results;
+/** Drawn from the `results` alone, so that a keystroke leaves it be until its answer is in. */
+export const ResultList = memo(function ResultList({
+  results,
+  active,
+  choices,
+  onChange,
+  onLookAt,
+}) {
+  const { filters, days, previews } = results;
+  const question = JSON.stringify(filters);
   const list = useRef(null);
-  const renderDay = useCallback(({ item }) => <Result preview={previews.get(item)} />, [previews]);
   const follow = useCallback(
     ({ viewableItems: [first] }) => first && onLookAt(first.index),
     [onLookAt],
@@ -22,7 +32,7 @@ export function ResultList({ filters, results, header, whenEmpty, onLookAt }) {
 
   useEffect(() => {
     list.current.scrollToTop();
-  }, [filters]);
+  }, [question]);
 
   return (
     <FlashList
@@ -30,15 +40,19 @@ export function ResultList({ filters, results, header, whenEmpty, onLookAt }) {
       role="group"
       aria-label="Results"
       data={days}
-      keyExtractor={String}
-      renderItem={renderDay}
+      renderItem={({ item }) => <Result preview={previews.get(item)} typed={filters.text} />}
       ListHeaderComponent={
         <View style={styles.row}>
-          {header}
-          {days.length > 0 ? <ResultsSummary {...results} /> : whenEmpty}
+          <ActiveFilters active={active} onChange={onChange} />
+          {days.length > 0 ? (
+            <ResultsSummary {...results} />
+          ) : (
+            <NoResults filters={filters} choices={choices} onChange={onChange} />
+          )}
         </View>
       }
       contentContainerStyle={useColumnPadding()}
+      drawDistance={CARD_HEIGHT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}
@@ -47,24 +61,24 @@ export function ResultList({ filters, results, header, whenEmpty, onLookAt }) {
       viewabilityConfig={WHILE_FLUNG}
     />
   );
-}
+});
 
-const Result = memo(function Result({ preview }) {
+function Result({ preview, typed }) {
   return (
     <View style={styles.row}>
       {preview ? (
         <DayCard
           preview={preview}
-          snippet={preview.snippet && <MarkedText parts={preview.snippet} />}
+          snippet={preview.noteText && <Snippet noteText={preview.noteText} typed={typed} />}
         />
       ) : (
         <Card style={styles.unread} />
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { gap: space.md, paddingBottom: space.md },
-  unread: { height: 140 },
+  unread: { height: CARD_HEIGHT },
 });

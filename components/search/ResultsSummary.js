@@ -6,8 +6,8 @@ import { MoodBadge } from "../mood";
 import { Text } from "../ui";
 
 /** How many days were found, and their average mood with the number of days it rests on. */
-export function ResultsSummary({ days, ratedDays, average }) {
-  const count = counted(days.length, "day");
+export function ResultsSummary({ total, ratedDays, average }) {
+  const count = counted(total, "day");
   const basis = `over ${counted(ratedDays, "rated day")}`;
   const mood = ratedDays > 0 ? `average mood ${averageText(average)} ${basis}` : "none rated";
   return (

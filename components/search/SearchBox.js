@@ -1,10 +1,8 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { TARGET, radius, space } from "../../design";
 import { LONGEST_SEARCH } from "../../domain/search/filters";
-import { goBack } from "../../hooks/navigation";
 import { RoundButton, TextBox } from "../ui";
 
 export function SearchBox({ text, autoFocus, onChange }) {
@@ -16,8 +14,7 @@ export function SearchBox({ text, autoFocus, onChange }) {
   }
 
   return (
-    <View style={styles.line}>
-      <RoundButton icon={ChevronLeft} label="Back" onPress={goBack} />
+    <View style={styles.frame}>
       <TextBox
         ref={box}
         label="Search your notes"
@@ -46,8 +43,8 @@ export function SearchBox({ text, autoFocus, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: "center", flexDirection: "row", gap: space.sm },
-  box: { borderRadius: radius.pill, flex: 1, minHeight: TARGET, paddingLeft: space.base },
+  frame: { flex: 1, justifyContent: "center" },
+  box: { borderRadius: radius.pill, minHeight: TARGET, paddingLeft: space.base },
   clearable: { paddingRight: TARGET },
   clear: { position: "absolute", right: 0 },
 });

@@ -1,10 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../design";
 import { asksNothing, filtersOf } from "../../domain/search/filters";
+import { goBack } from "../../hooks/navigation";
 import { useSearch } from "../../hooks/useSearch";
-import { NotFoundPage, Page } from "../ui";
-import { ActiveFilters } from "./ActiveFilters";
+import { NotFoundPage, Page, RoundButton, ToggleButton } from "../ui";
 import { FilterBar } from "./FilterBar";
-import { NoResults } from "./NoResults";
 import { ResultList } from "./ResultList";
 import { SearchBox } from "./SearchBox";
 
@@ -20,33 +23,39 @@ function Search({ linked }) {
 
   const header = (
     <>
-      <SearchBox
-        text={filters.text}
-        autoFocus={asksNothing(linked)}
-        onChange={(text) => change({ text })}
-      />
+      <View style={styles.line}>
+        <RoundButton icon={ChevronLeft} label="Back" onPress={goBack} />
+        <SearchBox
+          text={filters.text}
+          autoFocus={asksNothing(linked)}
+          onChange={(text) => change({ text })}
+        />
+        <ToggleButton
+          icon={Bookmark}
+          label="Bookmarks"
+          isOn={filters.bookmarked}
+          onPress={() => change({ bookmarked: !filters.bookmarked })}
+        />
+      </View>
       <FilterBar filters={filters} choices={choices} results={results} onChange={change} />
     </>
   );
 
   return (
     <Page header={header} scrolls={false}>
-      {results && active && (
+      {active && (
         <ResultList
-          filters={filters}
           results={results}
-          header={<ActiveFilters active={active} onChange={change} />}
-          whenEmpty={
-            <NoResults
-              isAsked={results.isAsked}
-              filters={filters}
-              choices={choices}
-              onChange={change}
-            />
-          }
+          active={active}
+          choices={choices}
+          onChange={change}
           onLookAt={lookAt}
         />
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { alignItems: "center", flexDirection: "row", gap: space.sm },
+});

@@ -3,6 +3,7 @@ import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { MOODS, spokenRating } from "../../constants/moods";
 import { useSetting, useToday } from "../../context/journal";
 import { placeName } from "../../domain/places/place";
@@ -59,6 +60,7 @@ export function RatingFilterSheet({ filters: { ratings }, onChange, ...sheet }) 
     title: `${rating} · ${word}`,
     label: spokenRating(rating),
     dot: color,
+    style: styles.half,
     checked: ratings.includes(rating),
     onPress: () => onChange({ ratings: toggled(ratings, rating) }),
   }));
@@ -135,3 +137,5 @@ function FoundChips({ chips, finder }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: "47%" } });

@@ -7,7 +7,7 @@ const LENGTH = 200;
 
 /** The stretch of a note around its first match, as `[{ text, isMatch }]`. `words` are folded. */
 export function snippetOf(noteText, words) {
-  const text = noteText.normalize("NFC").replaceAll("\n", " ");
+  const text = asOneLine(noteText.normalize("NFC"));
   const folded = foldForSearch(text);
   const places = words.map((word) => folded.indexOf(word)).filter((place) => place >= 0);
   const match = places.length > 0 ? placeIn(text, Math.min(...places)) : 0;
@@ -16,6 +16,9 @@ export function snippetOf(noteText, words) {
   const rest = [...text.slice(match, match + 2 * LENGTH)].slice(0, LENGTH).join("");
   return partsOf(`${lead}${rest}${match + rest.length < text.length ? "…" : ""}`, words);
 }
+
+/** A heading or a bullet has no full stop to part it from the next line, and so gets a dot. */
+const asOneLine = (text) => text.replace(/([.!?:;,…。])\n/g, "$1 ").replaceAll("\n", " · ");
 
 /** The last few words before a match: few enough that it shows in the first lines of a card. */
 function leadOf(before) {

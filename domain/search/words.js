@@ -47,6 +47,7 @@ export function describeFilters(filters, { tags, locations, habits, formats, tod
       title: spanText(filters, formats, today),
       removal: { from: null, to: null },
     },
+    flag("bookmarked", "Bookmarked"),
     flag("written", "With a note"),
     flag("photos", "With photos"),
     flag("rated", "With a rating"),

@@ -34,7 +34,7 @@ test("a day shows all that it holds, and the empty one before it invites a ratin
     await expect(page.getByText(words, { exact: true })).toBeVisible();
   }
   await expect(page.getByRole("button", { name: /photo/i })).toBeVisible();
-  await expect(page.getByRole("checkbox", { name: "Bookmark" })).toBeChecked();
+  await expect(app.button("Bookmark")).toHaveAttribute("aria-pressed", "true");
   await expect(app.checkIn("Walk")).toBeChecked();
 
   await app.button("Previous day").click();

@@ -54,9 +54,9 @@ test("results follow the typing, mark the match, and keep up with an edit", asyn
   await expect(match).not.toHaveCSS("background-color", "rgba(0, 0, 0, 0)");
 
   await match.click();
-  await option(page, /^Bookmark$/).click();
+  await app.button("Bookmark").click();
   await app.button("Back").click();
-  await option(page, "Bookmarks").click();
+  await app.button("Bookmarks").click();
   await expect(summary(page)).toHaveAccessibleName("1 day, average mood 4.0 over 1 rated day");
 });
 

@@ -10,7 +10,7 @@ const marked = (note, typed) =>
 test.each([
   ["At the Café Été", "cafe", "At the [Café] Été"],
   ["Rain, then more rain", "rain", "[Rain], then more [rain]"],
-  ["Soup\nEarly night", "night soup", "[Soup] Early [night]"],
+  ["Soup\nEarly night", "night soup", "[Soup] · Early [night]"],
   ["Große Straße hier", "strasse", "Große [Straße] hier"],
   ["Fuß", "fus", "[Fuß]"],
   ["Молоко\u0301 тут", "молоко", "[Молоко\u0301] тут"],

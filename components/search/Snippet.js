@@ -1,11 +1,13 @@
 import { Text } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { faded, font } from "../../design";
+import { wordsOf } from "../../domain/search/filters";
+import { snippetOf } from "../../domain/search/snippet";
 
-/** A snippet's parts, to go inside a Text, whose size they take. */
-export function MarkedText({ parts }) {
+/** A stretch of a note with its matches marked, to go inside a Text. */
+export function Snippet({ noteText, typed }) {
   const styles = useStyles();
-  return parts.map(({ text, isMatch }, index) =>
+  return snippetOf(noteText, wordsOf(typed)).map(({ text, isMatch }, index) =>
     isMatch ? (
       <Text key={index} style={styles.match}>
         {text}
