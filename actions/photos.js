@@ -36,8 +36,8 @@ async function addPhoto(journal, date, { uri, takenAt }) {
   const others = await database.read((db) => readPhotos(db, rangeOfDate(date)));
   if (others.length >= MOST_PHOTOS_A_DAY) return "noRoom";
 
-  const contentHash = await hashOfPicture(journal.ports, uri);
-  if (contentHash === null) return "tooLarge";
+  const { contentHash, reason } = await hashPicture(journal.ports, uri);
+  if (reason) return reason;
   if (others.some((other) => other.contentHash === contentHash && !other.missing))
     return "repeated";
 
@@ -56,14 +56,16 @@ async function addPhoto(journal, date, { uri, takenAt }) {
   }
 }
 
-/** Null for a file too large to take into memory. */
-async function hashOfPicture({ files, crypto }, uri) {
-  const reader = await files.openReader(uri);
+async function hashPicture({ files, crypto }, uri) {
+  let reader;
   try {
-    if (reader.size > LARGEST_PICTURE_MB * 1e6) return null;
-    return await crypto.sha256(await reader.read(0, reader.size));
+    reader = await files.openReader(uri);
+    if (reader.size > LARGEST_PICTURE_MB * 1e6) return { reason: "tooLarge" };
+    return { contentHash: await crypto.sha256(await reader.read(0, reader.size)) };
+  } catch {
+    return { reason: "unreadable" };
   } finally {
-    await reader.close();
+    await reader?.close();
   }
 }
 
