@@ -144,6 +144,7 @@ test.describe("with a disk that fails later", () => {
     await app.start({ records: { entries: [anEntry("2027-01-12", { rating: 7 })] } });
     await expect(app.rating(7)).toBeChecked();
     await app.tab("Calendar").click();
+    await page.getByRole("button", { name: /January 12.*7 of 10/ }).waitFor();
     await app.setPhone({ disk: "unreadable" });
     await app.tab("Year").click();
     await expect(page.getByRole("alert")).toContainText("This could not be shown");
