@@ -4,20 +4,29 @@ import { leaveRemovalTicket } from "../backup/removalTickets";
 import { CACHE_FOLDERS } from "../constants/cacheFolders";
 import { SECRET_NAMES } from "../constants/secretNames";
 import { PHOTO_FOLDER } from "../domain/photos/paths";
+import { Refusal } from "../domain/refusal";
 
 const OWN_KEYS = "dayhue.";
 const ERASING = `${OWN_KEYS}erasing`;
+const UNFINISHED = "Your data is not all deleted yet. Try again to finish.";
 
 /** Once this resolves, the journal will never open again. The caller closes it and opens anew. */
 export const eraseEverything = ({ ports, settings }) =>
   ports.keyValue.setItem(ERASING, settings.getState().installId);
 
-/** Every step can be done twice, and the note goes last. */
 export async function finishErasing(ports) {
-  const { files, imageCache, keyValue, notifier, secrets, sqlite } = ports;
-  const installId = await keyValue.getItem(ERASING);
+  const installId = await ports.keyValue.getItem(ERASING);
   if (installId === null) return;
+  try {
+    await wipe(ports, installId);
+  } catch (cause) {
+    throw new Refusal(UNFINISHED, { cause });
+  }
+}
 
+/** Every step can be done twice, and the note goes last. */
+async function wipe(ports, installId) {
+  const { files, imageCache, keyValue, notifier, secrets, sqlite } = ports;
   await leaveRemovalTicket(ports, installId);
   await sqlite.remove();
   await files.remove(files.documentUri(PHOTO_FOLDER));
