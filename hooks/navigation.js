@@ -14,9 +14,9 @@ export const openDays = (filters) => router.push({ pathname: "/search", params: 
 
 export const openHabit = (id) => router.push(`/habit/${id}`);
 
-export const openEvents = () => router.push("/events");
+export const openEvents = () => router.navigate("/events");
 
-export const openEvent = (id) => router.push(`/event/${id}`);
+export const openEvent = (id) => router.navigate(`/event/${id}`);
 
 /** The form starts on `date`, or without one on today. */
-export const openNewEvent = (date) => router.push({ pathname: "/event/new", params: { date } });
+export const openNewEvent = (date) => router.navigate({ pathname: "/event/new", params: { date } });

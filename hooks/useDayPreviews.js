@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useState } from "react";
 import { dayPreviewsQuery } from "../storage/dayPreviews";
 import { useLastRead } from "./useLastRead";
 import { useLiveQuery } from "./useLiveQuery";
@@ -13,9 +13,8 @@ export function useDayPreviews(dates) {
   const [seenPage, setSeenPage] = useState(0);
   const page = Math.min(seenPage, Math.floor(dates.length / PAGE));
   const near = dates.slice(Math.max(0, page - 1) * PAGE, (page + 2) * PAGE);
-  const rows = useLastRead(useLiveQuery(dayPreviewsQuery(near)));
   return {
-    previews: useMemo(() => rows && new Map(rows.map((row) => [row.date, row])), [rows]),
+    previews: useLastRead(useLiveQuery(dayPreviewsQuery(near))),
     lookAt: useCallback((index) => setSeenPage(Math.floor(index / PAGE)), []),
   };
 }

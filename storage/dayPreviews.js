@@ -6,15 +6,21 @@ export const HOLDS_SOMETHING = `(
   OR EXISTS (SELECT 1 FROM photos WHERE entryDate = entries.date)
   OR EXISTS (SELECT 1 FROM entryTags WHERE entryTags.date = entries.date))`;
 
-/** What a list shows of each of these dates, in their order. A date with no entry is left out. */
+/** A map from each date to what a list shows of it. One with no entry has only its `date`. */
 export const dayPreviewsQuery = (dates) => ({
   key: `day previews ${dates}`,
   tables: ["entries", "entryTags", "tags", "locations", "photos"],
   fleeting: true,
-  read: (db) => readDayPreviews(db, dates),
+  async read(db) {
+    const previews = [...dates.map((date) => ({ date })), ...(await readDayPreviews(db, dates))];
+    return new Map(previews.map((preview) => [preview.date, preview]));
+  },
 });
 
-/** Each is `{ date, rating, bookmarked, noteStart, location, tagNames, photos }`. */
+/**
+ * `{ date, rating, bookmarked, noteStart, location, tagNames, photos }` for each of the dates that
+ * has an entry, in their order.
+ */
 export const readDayPreviews = (db, dates) =>
   db.json(
     `SELECT json_group_array(json_object(

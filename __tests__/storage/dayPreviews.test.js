@@ -20,8 +20,9 @@ test("previews come in the order asked for, with each day's place, tags and phot
   });
 
   const query = dayPreviewsQuery(["2025-03-05", "2025-03-04", "2025-03-03"]);
-  expect(await stored(journal, query)).toMatchObject([
+  expect([...(await stored(journal, query)).values()]).toMatchObject([
     { date: "2025-03-05", rating: 2, bookmarked: false, location: null, tagNames: [], photos: [] },
+    { date: "2025-03-04" },
     {
       date: "2025-03-03",
       bookmarked: true,

@@ -31,7 +31,7 @@ export function CalendarPage() {
   const header = (
     <>
       <PageHeader title="Calendar">
-        <RoundButton icon={Images} label="Photos" onPress={() => router.push("/photos")} />
+        <RoundButton icon={Images} label="Photos" onPress={() => router.navigate("/photos")} />
         <RoundButton icon={CalendarHeart} label="Events" onPress={openEvents} />
       </PageHeader>
       <Segments label="View" options={VIEWS} value={view} onChange={place.showView} />

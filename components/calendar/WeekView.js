@@ -20,7 +20,7 @@ export function WeekView({ week }) {
           date={date}
           isToday={date === today}
           marks={previews && marksOn?.(week.from + index)}
-          preview={previews?.find((preview) => preview.date === date)}
+          preview={previews?.get(date)}
         />
       ))}
     </View>

@@ -8,11 +8,11 @@ import { progressOn } from "../../domain/habits/tally";
 import { isWithin, monthOf, rangeOfDate } from "../../domain/periods";
 import { useHabitHistories } from "../../hooks/useHabitHistories";
 import { useOccurrences } from "../../hooks/useOccurrences";
-import { Text } from "../ui";
+import { Card, Text } from "../ui";
 import { DayCard } from "./DayCard";
 
 /** A day's card, under its month's name if `dayAbove`, or else today, is in another month. */
-export const TimelineDay = memo(function TimelineDay({ date, dayAbove, preview = { date } }) {
+export const TimelineDay = memo(function TimelineDay({ date, dayAbove, preview }) {
   const formats = useDateFormats();
   const today = toDay(useToday());
   const day = toDay(date);
@@ -25,12 +25,17 @@ export const TimelineDay = memo(function TimelineDay({ date, dayAbove, preview =
           {formats.monthAndYear(day)}
         </Text>
       )}
-      <DayCard preview={preview} occurrences={occurrences} aside={dailiesText(dailies)} />
+      {preview ? (
+        <DayCard preview={preview} occurrences={occurrences} aside={dailiesText(dailies)} />
+      ) : (
+        <Card style={styles.unread} />
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   day: { gap: space.md, paddingBottom: space.md },
+  unread: { height: 140 },
   month: { marginTop: space.md },
 });

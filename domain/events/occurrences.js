@@ -14,7 +14,15 @@ const STRIDES = {
   yearly: [12, MONTHS],
 };
 
+const kept = new WeakMap();
+
+/** Every row of a list asks after every event, so each event's dates are parsed only once. */
 function seriesOf(event) {
+  if (!kept.has(event)) kept.set(event, createSeries(event));
+  return kept.get(event);
+}
+
+function createSeries(event) {
   const [stride, { numberOf, shift }] = STRIDES[event.recurrence];
   const first = toDay(event.startDate);
   const extraDays = event.endDate ? toDay(event.endDate) - first : 0;
