@@ -1,13 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { TARGET, space } from "../../design";
 import { Meter, Text, Touchable } from "../ui";
 
 /** A `title` over its `detail`, a bar filled to `share`, and a `figure`. It is spoken as `label`. */
 export function BarRow({ label, title, detail, share, color, figure, onPress }) {
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   return (
     <Touchable label={label} onPress={onPress} style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
+      <View style={hasLargeText ? styles.largeWords : styles.words}>
+        <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
         <Text variant="caption" tone="muted">
@@ -25,6 +26,7 @@ export function BarRow({ label, title, detail, share, color, figure, onPress }) 
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row", gap: space.sm, minHeight: TARGET },
   words: { width: "38%" },
+  largeWords: { width: "58%" },
   bar: { flex: 1 },
   figure: { minWidth: 46, textAlign: "right" },
 });

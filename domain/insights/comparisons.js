@@ -11,7 +11,7 @@ import {
   tagSubject,
   weekdaySubjects,
 } from "../stats/subjects";
-import { createTest } from "./evidence";
+import { NO_EVIDENCE, createTest } from "./evidence";
 
 const USES_NEEDED = 3;
 const DAYS_ASKED_ABOUT = { sameDay: (days) => days, nextDay: (days) => days.map((day) => day + 1) };
@@ -24,10 +24,13 @@ export function* compareAll({ moodDays, tags, locations, histories }, calendar) 
   const comparisons = [];
 
   function compare(question, subject, { days, mood, base, test }) {
+    const gap = gapOf(mood, base);
     // Something that comes in runs must not get credit for tomorrow by being there tomorrow too.
-    const evidence = test(days, question === "nextDay" ? subject.days : null);
-    const distance = { lift: liftOf(mood, base), gap: gapOf(mood, base) };
-    comparisons.push({ question, subject, mood, base, ...distance, ...evidence });
+    const rival = question === "nextDay" ? subject.days : null;
+    // One that no card could show is spared the test, though it still counts as a comparison.
+    const canShow = question === "sameDay" ? gap !== 0 : gap > 0;
+    const evidence = canShow ? test(days, rival) : NO_EVIDENCE;
+    comparisons.push({ question, subject, mood, base, gap, lift: liftOf(mood, base), ...evidence });
   }
 
   const weekdayTest = createTest(ratedDays, ratings, { keepsWeekdays: true });
@@ -64,7 +67,8 @@ export function* compareAll({ moodDays, tags, locations, histories }, calendar) 
       if (Math.min(mood.days, base.days) < LINK_DAYS_NEEDED) continue;
       yield;
       const rated = decided.filter((day) => ratings.has(day));
-      compare(question, subject, { days, mood, base, test: createTest(rated, ratings) });
+      const ownTest = (...series) => createTest(rated, ratings)(...series);
+      compare(question, subject, { days, mood, base, test: ownTest });
     }
   }
   return comparisons;

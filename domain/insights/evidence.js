@@ -6,7 +6,8 @@ const DAYS_IN_STRETCH = 180;
 const MOST_CARRY_OVER = 0.95;
 // A sum of squares below this is rounding error: the series does not vary.
 const FLAT = 1e-9;
-const NO_EVIDENCE = { score: 0, chance: 1 };
+
+export const NO_EVIDENCE = { score: 0, chance: 1 };
 
 /**
  * Readies some rated `days`, in order, for testing. The result takes the days that have something,

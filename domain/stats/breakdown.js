@@ -18,7 +18,7 @@ export const breakdownOf = (subjects, ratings, order) =>
     .map((subject) => ({
       subject,
       mood: moodOn(ratings, subject.days),
-      sortName: foldForSearch(subject.name),
+      sortName: order === "name" && foldForSearch(subject.name),
     }))
     .filter(({ mood }) => mood.days > 0)
     .sort(ORDERS[order]);
