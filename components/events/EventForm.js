@@ -19,6 +19,7 @@ import {
   Rows,
   Segments,
   SwitchRow,
+  Text,
   TextField,
   TimeRow,
 } from "../ui";
@@ -34,7 +35,7 @@ const REPEATS = [
 const YEARS_NOTE = "Start it in the year it all began, and Dayhue counts the years.";
 
 /** `erase` resolves to whether the event was deleted. */
-export function EventForm({ title, subtitle, initialValues, save, erase }) {
+export function EventForm({ title, initialValues, save, erase }) {
   const formats = useDateFormats();
   const { values, field, set, submit, leave, scrollRef } = usePageForm({
     schema: eventFormSchema,
@@ -44,13 +45,16 @@ export function EventForm({ title, subtitle, initialValues, save, erase }) {
   const [end, time, until] = ["endDate", "time", "recurrenceEnd"].map(field);
   const fromStart = { earliest: values.startDate, suggested: values.startDate };
   const header = (
-    <PageHeader back title={title} subtitle={subtitle}>
+    <PageHeader back title={title}>
       <Button shape="pill" title="Save" onPress={submit} />
     </PageHeader>
   );
 
   return (
     <Page header={header} scrollRef={scrollRef}>
+      {initialValues.recurrence !== "none" && (
+        <Text tone="second">Changes apply to the whole series.</Text>
+      )}
       <TextField
         label="Title"
         placeholder="What’s happening?"

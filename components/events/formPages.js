@@ -27,13 +27,5 @@ export function NewEventPage() {
 export function EditEventPage() {
   const { event, save, erase } = useEventEditing();
   if (!event) return event === null && <NotFoundPage />;
-  return (
-    <EventForm
-      title="Edit event"
-      subtitle={event.recurrence !== "none" && "Changes apply to the whole series"}
-      initialValues={event}
-      save={save}
-      erase={erase}
-    />
-  );
+  return <EventForm title="Edit event" initialValues={event} save={save} erase={erase} />;
 }
