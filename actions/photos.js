@@ -7,7 +7,8 @@ import {
   MOST_PHOTOS_A_DAY,
   storedSizeOf,
 } from "../domain/photos/picture";
-import { writeEntryFields } from "../storage/entries";
+import { Refusal } from "../domain/refusal";
+import { ensureEntry, readEntry, writeEntryFields } from "../storage/entries";
 import { deletePhoto, putPhotos, readPhotos } from "../storage/photos";
 
 /**
@@ -18,6 +19,7 @@ export async function addPhotos(journal, date, pictures, { onProgress, signal } 
   const leftOut = [];
   try {
     requireDate(date);
+    if (pictures.length > 0) await journal.database.write((tx) => ensureEntry(tx, date));
     for (const [index, picture] of pictures.entries()) {
       if (signal?.aborted) break;
       onProgress?.(index);
@@ -45,6 +47,9 @@ async function addPhoto(journal, date, { uri, takenAt }) {
   if (file === null) return "unreadable";
   try {
     await database.write(async (tx) => {
+      if ((await readEntry(tx, date)).id === null) {
+        throw new Refusal("The entry was deleted, so no more photos were added.");
+      }
       const backupState = settings.getState().photoBackup ? "pending" : "none";
       const fields = { entryDate: date, takenAt, contentHash, backupState, missing: false };
       await writeEntryFields(tx, date, {});

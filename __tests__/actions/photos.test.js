@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { eraseEntry } from "../../actions/eraseEntry";
 import { addPhotos, removePhoto } from "../../actions/photos";
 import { followPhotoFiles, pickPictures } from "../../actions/photoUpkeep";
 import { ALL_TIME } from "../../domain/periods";
@@ -88,6 +89,18 @@ test("stopping keeps what has arrived, and clears away the rest", async () => {
 
   expect(await photosIn(journal)).toMatchObject([{ width: 640 }]);
   expect(await cachedFiles(journal)).toEqual([]);
+});
+
+test("photos on their way in do not bring a deleted entry back", async () => {
+  const journal = await openTestJournal();
+  const pictures = [await aPicture(journal, "a", SMALL), await aPicture(journal, "b", LARGE)];
+  let erasing;
+  const onProgress = (done) => done === 1 && (erasing = eraseEntry(journal, DATE));
+
+  await expect(addPhotos(journal, DATE, pictures, { onProgress })).rejects.toThrow("was deleted");
+  await erasing;
+  expect((await stored(journal, entryQuery(DATE))).id).toBeNull();
+  expect(await keptFiles(journal)).toEqual([]);
 });
 
 test("a failed write leaves no file behind", async () => {

@@ -5,7 +5,7 @@ import Trash from "lucide-react-native/icons/trash";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { StyleSheet, View } from "react-native";
-import { useDateFormats, usePorts, useToday } from "../../context/journal";
+import { useDateFormats, usePorts } from "../../context/journal";
 import { space } from "../../design";
 import { momentOf } from "../../domain/photos/picture";
 import { BACKUP_WORDS, spokenPhoto } from "../../domain/photos/words";
@@ -21,14 +21,13 @@ export function PhotoPage() {
   const { photos, index, isEnlarged } = stage;
   const { clock } = usePorts();
   const formats = useDateFormats();
-  const today = useToday();
   if (!photo) return isUnknown ? <NotFoundPage /> : <Darkroom />;
 
   function takenText() {
     const { date, time } = momentOf(photo.takenAt, clock.timeZone());
     return date === photo.entryDate
       ? formats.time(time)
-      : `Taken ${formats.nearby(date, today, "short")}`;
+      : `Taken ${formats.nearby(date, photo.entryDate, "short")}`;
   }
 
   const facts = [
@@ -39,7 +38,7 @@ export function PhotoPage() {
   const header = (
     <PageHeader
       back
-      title={formats.nearby(photo.entryDate, today)}
+      title={formats.shortWithYear(photo.entryDate)}
       subtitle={facts.filter(Boolean).join(" · ")}
     >
       <RoundButton

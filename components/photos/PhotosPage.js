@@ -57,6 +57,8 @@ function Album({ photos }) {
 
   return (
     <FlashList
+      role="group"
+      aria-label="Album"
       data={rows}
       renderItem={drawRow}
       keyExtractor={(row) => row.key}

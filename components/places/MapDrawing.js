@@ -1,6 +1,5 @@
 import { memo } from "react";
 import Svg, { Circle, G, Path, Rect, Text } from "react-native-svg";
-import TILES from "../../assets/map/tiles.json";
 import { useAppearance } from "../../context/appearance";
 import { MAP_COLORS, font } from "../../design";
 import { boxOfTown, boxesMeet, tilesAround } from "../../domain/places/map";
@@ -18,12 +17,12 @@ const paintsOf = ({ land, water, border }) => ({
   borders: { ...LINE, stroke: border, strokeDasharray: "3 3" },
 });
 
-export default memo(function MapDrawing({ lat, lng, width, height }) {
+export const MapDrawing = memo(function MapDrawing({ world, lat, lng, width, height }) {
   const { colors, scheme } = useAppearance();
   const map = MAP_COLORS[scheme];
   const tiles = tilesAround({ lat, lng }, { width, height }).map((at) => ({
     ...at,
-    ...TILES[at.key],
+    ...world[at.key],
   }));
 
   return (

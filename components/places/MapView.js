@@ -1,14 +1,13 @@
-import { Suspense, lazy } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { useAppearance } from "../../context/appearance";
 import { placeName } from "../../domain/places/place";
+import { MapDrawing } from "./MapDrawing";
 
-// The tiles come with the drawing, and so are loaded when a map is first shown.
-const MapDrawing = lazy(() => import("./MapDrawing"));
-
-/** A place pinned in the middle of its region. It needs no network. */
+/** A place pinned in the middle of its region. The tiles are bundled, so it needs no network. */
 export function MapView({ place, width, height }) {
   const backgroundColor = useAppearance().colors.well;
+  const world = useWorld();
   return (
     <View
       accessible
@@ -16,9 +15,18 @@ export function MapView({ place, width, height }) {
       aria-label={`Map with a pin on ${placeName(place)}`}
       style={{ backgroundColor, height, width }}
     >
-      <Suspense>
-        <MapDrawing lat={place.lat} lng={place.lng} width={width} height={height} />
-      </Suspense>
+      {world && (
+        <MapDrawing world={world} lat={place.lat} lng={place.lng} width={width} height={height} />
+      )}
     </View>
   );
+}
+
+/** Every tile by its key, loaded when a map is first shown. A page can do without its map. */
+function useWorld() {
+  const [world, setWorld] = useState(null);
+  useEffect(() => {
+    import("../../assets/map/tiles.json").then((tiles) => setWorld(tiles.default)).catch(() => {});
+  }, []);
+  return world;
 }

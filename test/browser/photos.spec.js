@@ -108,14 +108,14 @@ test("the album leads to a photo, which swipes, zooms and opens its day", async 
   ]);
 
   await thumbnails(page).first().click();
-  await expect(app.heading("Sun, Jan 10")).toBeVisible();
+  await expect(app.heading("Jan 10, 2027")).toBeVisible();
   await expect(app.button("Previous photo")).toBeDisabled();
   await expect(fullView(page).locator("img")).toHaveCount(2);
   await page.mouse.move(350, 400);
   await page.mouse.down();
   await page.mouse.move(40, 400, { steps: 8 });
   await page.mouse.up();
-  await expect(app.heading("Sun, Jan 3")).toBeVisible();
+  await expect(app.heading("Jan 3, 2027")).toBeVisible();
 
   await app.button("Zoom in").click();
   await expect(fullView(page).locator("img")).toHaveCount(1);
@@ -124,4 +124,24 @@ test("the album leads to a photo, which swipes, zooms and opens its day", async 
   await expect(page.getByText("This photo is not on this phone.")).toBeInViewport();
   await app.button("Open day").click();
   await expect(page).toHaveURL(/\/day\/2026-12-24/);
+});
+
+test("the album shows each removal on the way back, down to its empty state", async ({
+  app,
+  page,
+}) => {
+  const photos = [aPhoto("2026-11-03"), aPhoto("2026-12-24"), aPhoto("2027-01-10")];
+  await app.start({ records: { photos }, path: "/photos" });
+
+  for (const left of [2, 1, 0]) {
+    await thumbnails(page).last().click();
+    await app.button("Remove photo").click();
+    await app.button("Remove").click();
+    await expect(app.heading("Photos")).toBeVisible();
+    await expect(thumbnails(page)).toHaveCount(left);
+  }
+  await expect(app.heading("No photos yet")).toBeVisible();
+
+  await app.restart(`/photo/${photos[0].id}`);
+  await expect(app.heading("Nothing here")).toBeVisible();
 });

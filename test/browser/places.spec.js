@@ -16,7 +16,7 @@ test("with no network, an unnamed fix is kept and pinned on a map that loads onl
   page,
 }) => {
   const mapLoads = [];
-  page.on("request", (request) => /MapDrawing/.test(request.url()) && mapLoads.push(request));
+  page.on("request", (request) => /\/tiles\b/.test(request.url()) && mapLoads.push(request));
   await app.start({ records: {}, path: EDITOR });
   await app.button("Place").click();
   await app.setPhone({ network: "offline" });
