@@ -8,7 +8,7 @@ import { readEntry, writeEntryFields } from "../storage/entries";
 import { editEntry } from "./entries";
 
 // Counted from the first key that is not stored, so that typing on never puts the write off.
-const STORE_AFTER_MS = 300;
+const STORE_AFTER_MS = 250;
 const RETRY_AFTER_MS = 2000;
 
 const stores = new WeakMap();
