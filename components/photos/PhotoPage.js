@@ -12,7 +12,7 @@ import { BACKUP_WORDS, spokenPhoto } from "../../domain/photos/words";
 import { withThousands } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { usePhotoViewer } from "../../hooks/usePhotoViewer";
-import { Button, NotFoundPage, PageHeader, RoundButton } from "../ui";
+import { Button, NotFoundPage, PageHeader, RoundButton, Text } from "../ui";
 import { Darkroom } from "./Darkroom";
 import { PhotoStage } from "./PhotoStage";
 
@@ -36,11 +36,7 @@ export function PhotoPage() {
     BACKUP_WORDS[photo.backupState],
   ];
   const header = (
-    <PageHeader
-      back
-      title={formats.shortWithYear(photo.entryDate)}
-      subtitle={facts.filter(Boolean).join(" · ")}
-    >
+    <PageHeader back title={formats.shortWithYear(photo.entryDate)}>
       <RoundButton
         icon={isEnlarged ? ZoomOut : ZoomIn}
         label={isEnlarged ? "Zoom out" : "Zoom in"}
@@ -50,28 +46,33 @@ export function PhotoPage() {
     </PageHeader>
   );
   const footer = (
-    <View style={styles.footer}>
-      <RoundButton
-        icon={ChevronLeft}
-        label="Previous photo"
-        disabled={index === 0}
-        onPress={() => step(-1)}
-      />
-      <Button
-        kind="second"
-        shape="pill"
-        icon={CalendarDays}
-        title="Open day"
-        onPress={() => openDay(photo.entryDate)}
-        style={styles.day}
-      />
-      <RoundButton
-        icon={ChevronRight}
-        label="Next photo"
-        disabled={index === photos.length - 1}
-        onPress={() => step(1)}
-      />
-    </View>
+    <>
+      <Text variant="caption" tone="second" centered tabular>
+        {facts.filter(Boolean).join(" · ")}
+      </Text>
+      <View style={styles.buttons}>
+        <RoundButton
+          icon={ChevronLeft}
+          label="Previous photo"
+          disabled={index === 0}
+          onPress={() => step(-1)}
+        />
+        <Button
+          kind="second"
+          shape="pill"
+          icon={CalendarDays}
+          title="Open day"
+          onPress={() => openDay(photo.entryDate)}
+          style={styles.day}
+        />
+        <RoundButton
+          icon={ChevronRight}
+          label="Next photo"
+          disabled={index === photos.length - 1}
+          onPress={() => step(1)}
+        />
+      </View>
+    </>
   );
 
   return (
@@ -82,7 +83,7 @@ export function PhotoPage() {
 }
 
 const styles = StyleSheet.create({
-  footer: {
+  buttons: {
     alignItems: "center",
     flexDirection: "row",
     gap: space.sm,

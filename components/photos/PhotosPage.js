@@ -81,7 +81,12 @@ function PhotoRow({ photos, before, side }) {
         >
           {photo.entryDate !== (photos[column - 1] ?? before)?.entryDate && (
             <View style={styles.date}>
-              <Text variant="tab" numberOfLines={1} style={styles.dateText}>
+              <Text
+                variant="tab"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                style={styles.dateText}
+              >
                 {formats.short(photo.entryDate)}
               </Text>
             </View>

@@ -26,7 +26,7 @@ function listed(names) {
 export const BACKUP_WORDS = {
   pending: "Backup pending",
   uploaded: "Backed up",
-  failed: "Backup failed, will try again",
+  failed: "Backup failed, retrying",
 };
 
 export const spokenPhoto = ({ entryDate, missing, backupState }, formats) =>
