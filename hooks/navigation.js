@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 
-export const openDay = (date) => router.push(`/day/${date}`);
+export const openDay = (date) => router.navigate(`/day/${date}`);
 
 /** With a `promptId`, the editor adds that prompt to the note. */
 export const openEditor = (date, params) =>
