@@ -33,5 +33,5 @@ export function RecordCounts({ counts }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md },
-  count: { minWidth: "33.3%", paddingRight: space.xs },
+  count: { minWidth: "33.3%", paddingRight: space.lg },
 });

@@ -2,6 +2,7 @@
 import { shiftDate } from "../days";
 
 const isRecord = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
+const ifText = (respell) => (value) => (typeof value === "string" ? respell(value) : value);
 const eachOf = (respell) => (list) => (Array.isArray(list) ? list.map(respell) : list);
 
 /** Ids name files and screens, so "tag/work" becomes "tag_2fwork". */
@@ -10,13 +11,17 @@ const plainId = (id) =>
     ? String(id).replace(/[^\w-]/g, (sign) => `_${sign.charCodeAt(0).toString(16)}`)
     : id;
 
-const sixDigitColor = (color) =>
-  typeof color === "string"
-    ? color.replace(/^#(\w)(\w)(\w)$/, "#$1$1$2$2$3$3").replace(/^(#\w{6})\w\w$/, "$1")
-    : color;
+const sixDigitColor = ifText((color) =>
+  color.replace(/^#(\w)(\w)(\w)$/, "#$1$1$2$2$3$3").replace(/^(#\w{6})\w\w$/, "$1"),
+);
+
+/** "2025-03-03 08:00:00+0100" becomes "2025-03-03T08:00:00+01:00". */
+const isoInstant = ifText((instant) =>
+  instant.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"),
+);
 
 /** SQLite takes this character for the end of the text. */
-const withoutNul = (text) => (typeof text === "string" ? text.replaceAll("\0", "") : text);
+const withoutNul = ifText((text) => text.replaceAll("\0", ""));
 
 const FIELD_SPELLINGS = new Map([
   ["id", plainId],
@@ -25,6 +30,9 @@ const FIELD_SPELLINGS = new Map([
   ["tagIds", (ids) => (Array.isArray(ids) ? [...new Set(ids.map(plainId))] : ids)],
   ["noteHtml", withoutNul],
   ["note", withoutNul],
+  ["createdAt", isoInstant],
+  ["updatedAt", isoInstant],
+  ["takenAt", isoInstant],
   ["color", sixDigitColor],
   ["pauses", eachOf((pause) => ({ to: null, ...pause }))],
   ["earlierPlans", eachOf((plan) => respelt(plan, "habits"))],

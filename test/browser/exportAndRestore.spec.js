@@ -3,6 +3,7 @@ import { shiftDate } from "../../domain/days";
 import { aCheckIn, aHabit, aLocation, anEntry, anEvent, anExport } from "../records";
 import { chooseFile, prepareToErase, sharedBy } from "./dataDriver";
 import { expect, test } from "./fixtures";
+import { turnLockOn, typePin } from "./lockDriver";
 
 const aJsonFile = (text) => ({
   name: "journal.json",
@@ -104,4 +105,23 @@ test("long work shows its progress, and can be cancelled", async ({ app, page })
 
   await expect(page.getByText("Cancelled. Nothing has changed.")).toBeVisible();
   expect(await app.query("SELECT * FROM entries")).toEqual([]);
+});
+
+test("an export that ends behind the lock waits there", async ({ app, page }) => {
+  const downloads = [];
+  page.on("download", (download) => downloads.push(download.suggestedFilename()));
+  await app.start({ records: {}, path: "/settings" });
+  await turnLockOn(app, page);
+  await app.button("Export").click();
+
+  await page.clock.pauseAt(new Date("2027-01-12T13:00:00Z"));
+  await app.button("Export CSV").click();
+  await app.leave();
+  await page.clock.setSystemTime(new Date("2027-01-12T13:02:00Z"));
+  await app.comeBack();
+  await page.clock.resume();
+  await typePin(app);
+
+  await sharedBy(page, app.button("Share"));
+  expect(downloads).toEqual(["dayhue-2027-01-12.csv"]);
 });

@@ -63,6 +63,11 @@ describe("a file from another tool", () => {
     expect(habits[0].pauses).toEqual([{ from: "2025-03-06", to: null }]);
   });
 
+  test("may write an instant as a database does", async () => {
+    const entries = [anEntry(DATE, { createdAt: "2025-03-03 08:00:00+0100" })];
+    expect((await recordsOf({ entries })).entries[0].createdAt).toBe("2025-03-03T08:00:00+01:00");
+  });
+
   test("may use ids of its own kind, and none can hold a path", async () => {
     const { tags, entries, photos } = await recordsOf({
       tags: [aTag("été", { id: "tag:été" }), aTag("work", { id: 7 })],
