@@ -3,6 +3,7 @@ import { IS_UNSENT } from "./photoCopies";
 import { upsertRows } from "./sql";
 
 const COPIES = { table: "photoRecovery", key: ["copyId"], columns: ["copyId", "entryDate"] };
+const MARKED_COPIES = { ...COPIES, columns: [...COPIES.columns, "state", "photoId", "problem"] };
 
 /**
  * The `total` copies by state; the `problem` that holds them up, if any; how many returned photos
@@ -31,20 +32,17 @@ export async function expectCopies(tx, copies) {
   tx.touch("photoRecovery");
 }
 
+/** Oldest day first. */
 export const readWaitingCopies = (db) =>
-  db.all(
-    "SELECT copyId, entryDate FROM photoRecovery WHERE state = 'waiting' ORDER BY entryDate DESC",
-  );
+  db.all("SELECT copyId, entryDate FROM photoRecovery WHERE state = 'waiting' ORDER BY entryDate");
 
-/** False if the copy is no longer awaited, as when the person has stopped the recovery. */
-export async function markCopy(tx, { copyId }, { state, photoId = null, problem = null }) {
-  const { changes } = await tx.run(
-    `UPDATE photoRecovery SET state = ?, photoId = ?, problem = ?
-     WHERE copyId = ? AND state = 'waiting'`,
-    [state, photoId, problem, copyId],
-  );
+/** False if they are no longer awaited, as when the person has stopped the recovery. */
+export async function markCopies(tx, copies) {
+  const sql = "SELECT 1 FROM photoRecovery WHERE copyId = ?";
+  if (!(await tx.first(sql, [copies[0].copyId]))) return false;
+  await upsertRows(tx, MARKED_COPIES, copies);
   tx.touch("photoRecovery");
-  return changes > 0;
+  return true;
 }
 
 export async function forgetRecovery(tx) {

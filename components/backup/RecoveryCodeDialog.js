@@ -14,7 +14,7 @@ export function RecoveryCodeDialog({ code, onClose }) {
 
   return (
     <Dialog
-      title="Your recovery code"
+      title="This phone’s recovery code"
       message="It is the only way to get your photos back on a new phone. Keep it in a password manager or on paper, and show it to nobody."
       dismissal="Done"
       action={{

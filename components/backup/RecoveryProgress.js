@@ -6,7 +6,7 @@ import { OldCopiesCard } from "./OldCopiesCard";
 import { TransferCard } from "./TransferCard";
 
 const UNDER_WAY = "You can leave this screen. If Dayhue is closed, it carries on next time.";
-const FINISHED = "Each photo that came back is on its own day.";
+const FINISHED = "Your photos are on their own days.";
 
 export function RecoveryProgress({ tally }) {
   const { total, waiting, lost, stillMissing, unsent, problem } = tally;
