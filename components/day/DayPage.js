@@ -1,6 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
-import { useEffect, useRef, useState } from "react";
+import Pencil from "lucide-react-native/icons/pencil";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { usePageWidths } from "../../context/appearance";
 import { useDateFormats } from "../../context/journal";
 import { FIRST_DATE, LAST_DATE, isDate } from "../../domain/days";
 import { hasContent } from "../../domain/entries/entry";
@@ -9,6 +12,9 @@ import { openEditor } from "../../hooks/navigation";
 import { useDay } from "../../hooks/useDay";
 import { Button, DateDialog, NotFoundPage, Page, PageHeader, Pager, ToggleButton } from "../ui";
 import { DayContents } from "./DayContents";
+
+// In less room Edit is an icon, so that the title is not cut short.
+const ROOM_FOR_WORDS = 320;
 
 export function DayPage() {
   const { date } = useLocalSearchParams();
@@ -19,30 +25,33 @@ function Day({ date }) {
   const { entry, today, showDate, step, toggleBookmark, rate } = useDay(date);
   const formats = useDateFormats();
   const [isPicking, setIsPicking] = useState(false);
-  const scrollRef = useRef(null);
+  const isTight = usePageWidths().columnWidth < ROOM_FOR_WORDS * useWindowDimensions().fontScale;
   const isBookmarked = Boolean(entry?.bookmarked);
   // After a flight west, a day that is already written can lie ahead.
   const canEdit = date <= today || isBookmarked || Boolean(entry && hasContent(entry));
 
-  useEffect(() => {
-    scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [date]);
-
   const header = (
-    <>
-      <PageHeader back title={distanceText(date, today)}>
-        {canEdit && (
-          <>
-            <ToggleButton
-              icon={Bookmark}
-              label="Bookmark"
-              isOn={isBookmarked}
-              onPress={toggleBookmark}
-            />
+    <PageHeader back title={distanceText(date, today)}>
+      {canEdit && (
+        <>
+          <ToggleButton
+            icon={Bookmark}
+            label="Bookmark"
+            isOn={isBookmarked}
+            onPress={toggleBookmark}
+          />
+          {isTight ? (
+            <RoundButton icon={Pencil} label="Edit" onPress={() => openEditor(date)} />
+          ) : (
             <Button shape="pill" title="Edit" onPress={() => openEditor(date)} />
-          </>
-        )}
-      </PageHeader>
+          )}
+        </>
+      )}
+    </PageHeader>
+  );
+
+  return (
+    <Page header={header}>
       <Pager
         unit="day"
         title={formats.nearby(date, today, "long")}
@@ -51,11 +60,6 @@ function Day({ date }) {
         onStep={step}
         onTitlePress={() => setIsPicking(true)}
       />
-    </>
-  );
-
-  return (
-    <Page header={header} scrollRef={scrollRef}>
       {entry && <DayContents key={date} entry={entry} today={today} onRate={rate} />}
       {isPicking && (
         <DateDialog

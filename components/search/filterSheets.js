@@ -6,6 +6,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { MOODS, spokenRating } from "../../constants/moods";
 import { useSetting, useToday } from "../../context/journal";
+import { space } from "../../design";
 import { placeName } from "../../domain/places/place";
 import { spansAround } from "../../domain/search/spans";
 import { foldForSearch } from "../../domain/text";
@@ -138,4 +139,6 @@ function FoundChips({ chips, finder }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: "47%" } });
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, minWidth: "47%", paddingRight: space.xs },
+});
