@@ -4,6 +4,7 @@ import { launch } from "../launch";
 import { createDevTools } from "./devTools";
 import { DevFrame } from "./panel/DevFrame";
 import { browserPorts } from "./standIns";
+import "./standIns/coveredScreens.css";
 import { dragLikeAFinger } from "./standIns/finger";
 
 // As on a phone, a hidden tab is taken off the screen.
