@@ -1,18 +1,14 @@
 // Each takes the `filters`, and calls `onChange` with those that change. The rest is its Sheet's.
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Tag from "lucide-react-native/icons/tag";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { MOODS, spokenRating } from "../../constants/moods";
 import { useSetting, useToday } from "../../context/journal";
 import { space } from "../../design";
 import { placeName } from "../../domain/places/place";
 import { spansAround } from "../../domain/search/spans";
-import { foldForSearch } from "../../domain/text";
-import { Chip, Chips, DateRow, EmptyNotice, Rows, Sheet, TextBox } from "../ui";
-
-const MOST_AT_A_GLANCE = 16;
+import { Chip, Chips, DateRow, EmptyNotice, Rows, Sheet } from "../ui";
+import { ChipSheet } from "./ChipSheet";
 
 const toggled = (list, item) =>
   list.includes(item) ? list.filter((one) => one !== item) : [...list, item];
@@ -100,42 +96,6 @@ export function DatesFilterSheet({ filters: { from, to }, onChange, ...sheet }) 
         />
       </Rows>
     </Sheet>
-  );
-}
-
-/** Many chips get a text box, named `finder`. The children stand in when there are none. */
-function ChipSheet({ chips, finder, children, ...sheet }) {
-  const hasMany = chips.length > MOST_AT_A_GLANCE;
-  return (
-    <Sheet {...sheet} tall={hasMany}>
-      {chips.length === 0 ? children : <FoundChips chips={chips} finder={hasMany && finder} />}
-    </Sheet>
-  );
-}
-
-function FoundChips({ chips, finder }) {
-  const [text, setText] = useState("");
-  const wanted = foldForSearch(text.trim());
-  return (
-    <>
-      {finder && (
-        <TextBox
-          as={BottomSheetTextInput}
-          label={finder}
-          placeholder={finder}
-          autoCapitalize="none"
-          value={text}
-          onChange={setText}
-        />
-      )}
-      <Chips>
-        {chips
-          .filter(({ title }) => foldForSearch(title).includes(wanted))
-          .map(({ id, ...chip }) => (
-            <Chip key={id} {...chip} />
-          ))}
-      </Chips>
-    </>
   );
 }
 
