@@ -10,7 +10,16 @@ import { hasContent } from "../../domain/entries/entry";
 import { distanceText } from "../../domain/memories";
 import { openEditor } from "../../hooks/navigation";
 import { useDay } from "../../hooks/useDay";
-import { Button, DateDialog, NotFoundPage, Page, PageHeader, Pager, ToggleButton } from "../ui";
+import {
+  Button,
+  DateDialog,
+  NotFoundPage,
+  Page,
+  PageHeader,
+  Pager,
+  RoundButton,
+  ToggleButton,
+} from "../ui";
 import { DayContents } from "./DayContents";
 
 // In less room Edit is an icon, so that the title is not cut short.
