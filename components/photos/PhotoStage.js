@@ -5,6 +5,7 @@ import { space } from "../../design";
 import { PhotoImage } from "./PhotoImage";
 
 const ENLARGEMENT = 2.5;
+const CLOSEST_ZOOM = 3;
 
 /** Photos to swipe through, pinch and double-tap. `isEnlarged` shows the present one close up. */
 export function PhotoStage({ galleryRef, label, photos, index, isEnlarged, onIndexChange }) {
@@ -35,6 +36,7 @@ export function PhotoStage({ galleryRef, label, photos, index, isEnlarged, onInd
           keyExtractor={(id) => id}
           renderItem={(_, at) => <Fitted photo={photos[at]} room={room} />}
           gap={space.base}
+          maxScale={CLOSEST_ZOOM}
           windowSize={3}
           tapOnEdgeToItem={false}
           onIndexChange={onIndexChange}
