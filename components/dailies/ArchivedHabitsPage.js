@@ -1,6 +1,6 @@
 import Archive from "lucide-react-native/icons/archive";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../design";
+import { TARGET, space } from "../../design";
 import { tallyOf } from "../../domain/habits/tally";
 import { counted } from "../../domain/text";
 import { openHabit } from "../../hooks/navigation";
@@ -44,6 +44,14 @@ function ArchivedRow({ history }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row", gap: space.sm },
-  habit: { flex: 1, paddingVertical: space.md },
+  row: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.sm,
+    justifyContent: "flex-end",
+    paddingVertical: 10,
+  },
+  // The button goes underneath when it would squeeze the name.
+  habit: { flexBasis: "60%", flexGrow: 1, justifyContent: "center", minHeight: TARGET },
 });

@@ -32,7 +32,7 @@ export const StreakCard = memo(function StreakCard({ history }) {
       <HabitLabel habit={habit} detail={schedule}>
         <View style={styles.streak}>
           <Text variant="section">{streak}</Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" style={styles.unit}>
             {" in a row"}
           </Text>
         </View>
@@ -50,4 +50,8 @@ function summaryOf(standings) {
   return `Last ${RECENT_DAYS} days: ${counts.join(", ")}`;
 }
 
-const styles = StyleSheet.create({ streak: { alignItems: "flex-end" } });
+const styles = StyleSheet.create({
+  streak: { alignItems: "flex-end" },
+  // In large text it takes two lines, and leaves the name its room.
+  unit: { maxWidth: 52, textAlign: "right" },
+});

@@ -35,7 +35,7 @@ export function Rows({ title, note, children, ...rest }) {
 }
 
 /**
- * An `icon` or any `lead`, a `title` over its `detail`, then a `value` and an `end`. With
+ * An `icon` or any `lead`, a `title` and its `value` over a `detail`, then an `end`. With
  * `onPress` it is a button, and ends in a chevron unless given another end or null.
  */
 export function Row({ icon, lead, title, detail, detailLines, value, end, danger, ...rest }) {
@@ -45,20 +45,22 @@ export function Row({ icon, lead, title, detail, detailLines, value, end, danger
     <Box style={styles.row} {...rest}>
       {icon ? <Icon glyph={icon} tone={danger ? "danger" : "second"} /> : lead}
       <View style={styles.words}>
-        <Text tone={danger ? "danger" : "text"} style={styles.rowTitle}>
-          {title}
-        </Text>
+        <View style={styles.line}>
+          <Text tone={danger ? "danger" : "text"} style={styles.rowTitle}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="label" tone="second" style={styles.value}>
+              {value}
+            </Text>
+          )}
+        </View>
         {detail ? (
           <Text variant="caption" tone="muted" numberOfLines={detailLines}>
             {detail}
           </Text>
         ) : null}
       </View>
-      {value !== undefined && (
-        <Text variant="label" tone="second" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {end === undefined && rest.onPress ? (
         <Icon glyph={ChevronRight} size={18} tone="muted" />
       ) : (
@@ -103,8 +105,16 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   words: { flex: 1 },
-  rowTitle: { fontFamily: font.medium },
-  value: { maxWidth: "45%", textAlign: "right" },
+  // The value goes under the title when it would squeeze it.
+  line: {
+    alignItems: "center",
+    columnGap: space.md,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+  },
+  rowTitle: { flexShrink: 1, fontFamily: font.medium },
+  value: { flexShrink: 1 },
   track: {
     backgroundColor: colors.well,
     borderColor: colors.edge,
