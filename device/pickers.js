@@ -1,6 +1,7 @@
 // The system's own pickers, drawn in place: a native dialog would show above the lock screen.
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
 import dayjs from "dayjs";
+import { useState } from "react";
 import { Platform } from "react-native";
 import { locale } from "./locale";
 
@@ -25,12 +26,15 @@ export function DatePicker({ value, earliest, latest, theme, onChange }) {
 
 /** `value` is "HH:mm". */
 export function TimePicker({ value, theme, onChange }) {
+  // Android's dial keeps its own time, and a new value would throw it from minutes back to hours.
+  const [firstValue] = useState(value);
+  const isDial = Platform.OS === "android";
   return (
     <DateTimePicker
       mode="time"
-      display={Platform.OS === "ios" ? "spinner" : "default"}
+      display={isDial ? "default" : "spinner"}
       presentation="inline"
-      value={dayjs(`2025-01-15T${value}`).toDate()}
+      value={dayjs(`2025-01-15T${isDial ? firstValue : value}`).toDate()}
       is24Hour={locale.read().uses24HourClock ?? undefined}
       themeVariant={theme.scheme}
       accentColor={theme.colors.systemAccent}
