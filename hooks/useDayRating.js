@@ -1,3 +1,4 @@
+import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { completeEntry, rateDay } from "../actions/entries";
 import { announce } from "../context/toasts";
@@ -11,6 +12,8 @@ export function useDayRating(date) {
   const entry = useLiveQuery(entryQuery(date));
   // A new rating is stored already, but people look for Save after changing one.
   const [changedDate, setChangedDate] = useState(null);
+  // On return, from the editor's own Save for one, the entry alone says whether it is saved.
+  useFocusEffect(useCallback(() => setChangedDate(null), []));
 
   const rate = useCallback(
     (rating) => {

@@ -90,6 +90,15 @@ test("a rating can be cleared, and that can be undone", async ({ app }) => {
   await expect(app.rating(3)).toBeChecked();
 });
 
+test("a day that is rated here and saved in the editor shows as saved", async ({ app }) => {
+  await app.start({ records: {} });
+  await app.rating(7).click();
+  await app.button("Write").click();
+  await app.note().waitFor();
+  await app.button("Save").click();
+  await expect(app.button("Saved")).toBeVisible();
+});
+
 test("fifty rapid taps leave exactly the last state, and one entry", async ({ app, page }) => {
   await app.start({ records: { habits: [walk] } });
   await app.checkIn("Walk").waitFor();
