@@ -6,30 +6,27 @@ import { TARGET, faded, font, inkOn, radius } from "../../design";
 import { partsOf, toDate, toDay } from "../../domain/days";
 import { standingOn } from "../../domain/habits/day";
 import { standingText } from "../../domain/habits/words";
-import { ALL_TIME, dayBeside, monthOf } from "../../domain/periods";
+import { ALL_TIME, monthOf } from "../../domain/periods";
 import { useCheckIn } from "../../hooks/useCheckIn";
 import { CheckInSheet } from "../checkIns";
-import { Card, MonthGrid, Pager, Text, Touchable } from "../ui";
+import { Card, MonthGrid, PeriodPager, Text, Touchable } from "../ui";
 
 /** A month in which a tap fixes a past day. */
 export function HabitMonthCard({ history }) {
-  const formats = useDateFormats();
   const today = toDay(useToday());
   const [shownDay, setShownDay] = useState(today);
   const [heldDate, setHeldDate] = useState(null);
-  const month = monthOf(shownDay);
 
   return (
     <Card>
-      <Pager
+      <PeriodPager
         unit="month"
-        title={formats.monthAndYear(shownDay)}
-        hasPrevious={month.from > ALL_TIME.from}
-        hasNext={month.to < today}
-        onStep={(step) => setShownDay(dayBeside(month, step))}
+        day={shownDay}
+        range={{ ...ALL_TIME, to: today }}
+        onChange={setShownDay}
       />
       <MonthGrid
-        month={month}
+        month={monthOf(shownDay)}
         gap={0}
         renderDay={(day) => (
           <FixableDay

@@ -3,10 +3,10 @@ import { useToday } from "../../context/journal";
 import { partsOf, toDay } from "../../domain/days";
 import { tallyOf } from "../../domain/habits/tally";
 import { tallyText } from "../../domain/habits/words";
-import { dayBeside, yearOf } from "../../domain/periods";
+import { yearOf } from "../../domain/periods";
 import { YearHeatmap } from "../charts";
 import { useHabitCells } from "../habits";
-import { Card, Heading, Pager } from "../ui";
+import { Card, Heading, PeriodPager } from "../ui";
 
 export function HabitYearCard({ history }) {
   const today = toDay(useToday());
@@ -19,12 +19,11 @@ export function HabitYearCard({ history }) {
   return (
     <Card>
       <Heading title="History" aside={summary} />
-      <Pager
+      <PeriodPager
         unit="year"
-        title={title}
-        hasPrevious={year.from > history.from}
-        hasNext={year.to < today}
-        onStep={(step) => setShownDay(dayBeside(year, step))}
+        day={shownDay}
+        range={{ from: history.from, to: today }}
+        onChange={setShownDay}
       />
       <YearHeatmap year={year} label={`${history.habit.name} in ${title}: ${summary}`} {...cells} />
     </Card>
