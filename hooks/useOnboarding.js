@@ -1,14 +1,15 @@
 import { useState } from "react";
 import { leaveOnboarding } from "../actions/onboarding";
 import { useSetting } from "../context/journal";
+import { useOneAtATime } from "./useOneAtATime";
 import { usePerform } from "./usePerform";
 
 export function useOnboarding() {
   const perform = usePerform();
+  const alone = useOneAtATime();
   const [step, setStep] = useState(0);
   const [starters, setStarters] = useState([]);
   const [reminderTime, setReminderTime] = useState(useSetting("reminderTime"));
-  const [isLeaving, setIsLeaving] = useState(false);
 
   return {
     step,
@@ -22,12 +23,7 @@ export function useOnboarding() {
       ),
     reminderTime,
     setReminderTime,
-    isLeaving,
     /** Skipping keeps what was chosen so far. */
-    async leave() {
-      setIsLeaving(true);
-      const { ok } = await perform(leaveOnboarding, { starters, reminderTime });
-      setIsLeaving(ok);
-    },
+    leave: () => alone(() => perform(leaveOnboarding, { starters, reminderTime })),
   };
 }

@@ -10,7 +10,7 @@ import { StripLegend } from "./Strip";
 
 const CARDS_IN_VIEW = 7;
 
-const addHabit = () => router.push("/habit/new");
+const addHabit = () => router.navigate("/habit/new");
 const cardOf = (history) => <StreakCard key={history.habit.id} history={history} />;
 
 export function DailiesPage() {
@@ -25,7 +25,7 @@ export function DailiesPage() {
         <RoundButton
           icon={ArrowUpDown}
           label="Reorder habits"
-          onPress={() => router.push("/habits/order")}
+          onPress={() => router.navigate("/habits/order")}
         />
       )}
       <RoundButton icon={Plus} label="New habit" onPress={addHabit} />
@@ -53,7 +53,7 @@ export function DailiesPage() {
               icon={Archive}
               title="Archived"
               value={archived.length}
-              onPress={() => router.push("/habits/archived")}
+              onPress={() => router.navigate("/habits/archived")}
             />
           </Rows>
         )}

@@ -3,7 +3,7 @@ import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { goBack } from "../../hooks/navigation";
+import { useClose } from "../../hooks/useClose";
 import { useHabit } from "../../hooks/useHabit";
 import { useHabitShelf } from "../../hooks/useHabitShelf";
 import { BelowTheFold, NotFoundPage, Page, PageHeader, RoundButton, Row, Rows } from "../ui";
@@ -24,7 +24,7 @@ export function HabitPage() {
       <RoundButton
         icon={Pencil}
         label="Edit habit"
-        onPress={() => router.push(`/habit/${id}/edit`)}
+        onPress={() => router.navigate(`/habit/${id}/edit`)}
       />
     </PageHeader>
   );
@@ -46,7 +46,8 @@ export function HabitPage() {
 
 function ShelfRows({ history }) {
   const { archive, restore, erase } = useHabitShelf(history);
-  const thenLeave = (act) => async () => (await act()) && goBack();
+  const close = useClose();
+  const thenLeave = (act) => async () => (await act()) && close();
   return (
     <Rows>
       {history.habit.archived ? (

@@ -14,7 +14,7 @@ export function OnboardingPage() {
   const styles = useStyles();
   const { backButton } = usePorts();
   const onboarding = useOnboarding();
-  const { step, setStep, isLeaving, leave } = onboarding;
+  const { step, setStep, leave } = onboarding;
   const Step = STEPS[step];
   const isLast = step === STEPS.length - 1;
 
@@ -28,7 +28,7 @@ export function OnboardingPage() {
       <Text variant="section" style={styles.wide}>
         Dayhue
       </Text>
-      <TextButton title="Skip" disabled={isLeaving} onPress={leave} />
+      <TextButton title="Skip" onPress={leave} />
     </View>
   );
   const footer = (
@@ -54,7 +54,6 @@ export function OnboardingPage() {
         <Button
           shape="tall"
           title={isLast ? "Get started" : "Next"}
-          disabled={isLeaving}
           onPress={isLast ? leave : () => setStep(step + 1)}
           style={styles.wide}
         />

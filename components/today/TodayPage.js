@@ -16,8 +16,8 @@ export function TodayPage() {
   const { date, today, showDate } = useShownDate();
   const header = (
     <PageHeader title={titleFor(toDay(today) - toDay(date))}>
-      <RoundButton icon={Search} label="Search" onPress={() => router.push("/search")} />
-      <RoundButton icon={Settings} label="Settings" onPress={() => router.push("/settings")} />
+      <RoundButton icon={Search} label="Search" onPress={() => router.navigate("/search")} />
+      <RoundButton icon={Settings} label="Settings" onPress={() => router.navigate("/settings")} />
     </PageHeader>
   );
 

@@ -188,3 +188,27 @@ test("the week's first day moves a Sunday from one week to the next", async ({ a
   await app.button("Back").click();
   await expect(app.checkIn("Swim, 1 of 2 this week")).toBeVisible();
 });
+
+test("a tick before a habit's start leaves every row under the finger", async ({ app, page }) => {
+  const habits = [aHabit("Walk"), aHabit("Water", { targetPerDay: 8 })];
+  await app.start({ now: noon(3), records: { habits } });
+  await app.button("Previous day").click();
+  await app.button("2 not due").click();
+  await app.checkIn("Water").click();
+
+  await expect(app.checkIn("Water, 1 of 8")).toBeVisible();
+  await expect(page.getByRole("checkbox").first()).toHaveAccessibleName("Walk, Not due");
+});
+
+test("a double tap opens a page once, and closes it once", async ({ app, page }) => {
+  const tapTwice = (button) => button.evaluate((node) => [node.click(), node.click()]);
+  await app.start({ records: { habits: [aHabit("Walk")] }, path: "/dailies" });
+  await tapTwice(app.button("New habit"));
+  await app.textbox("Name").fill("Piano");
+  await tapTwice(app.button("Save"));
+  await tapTwice(page.getByRole("button", { name: /^Walk, Every day/ }));
+  await tapTwice(page.getByRole("button", { name: /^Archive/ }));
+
+  await expect(page.getByRole("button", { name: /^Archived/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Piano/ })).toHaveCount(1);
+});
