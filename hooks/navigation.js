@@ -1,4 +1,4 @@
-// The places that several screens lead to.
+// The places that several screens lead to. On a double tap, `navigate` opens one and `push` two.
 import { router } from "expo-router";
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
@@ -10,9 +10,9 @@ export const openEditor = (date, params) =>
   router.navigate({ pathname: "/entry/[date]", params: { date, ...params } });
 
 /** Lists the days behind a figure. Takes Search's filters. */
-export const openDays = (filters) => router.push({ pathname: "/search", params: filters });
+export const openDays = (filters) => router.navigate({ pathname: "/search", params: filters });
 
-export const openHabit = (id) => router.push(`/habit/${id}`);
+export const openHabit = (id) => router.navigate(`/habit/${id}`);
 
 export const openEvents = () => router.navigate("/events");
 

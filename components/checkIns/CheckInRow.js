@@ -75,7 +75,7 @@ function detailOf(history, day, today, calendar) {
   const streak = day === today ? streakOf(history) : 0;
   const facts = [
     look === "skipped" && LOOK_WORDS.skipped,
-    look === "done" && !isListedOn(history, day) && "Extra",
+    !isListedOn(history, day) && (look === "done" ? "Extra" : LOOK_WORDS.rest),
     look !== "skipped" && Math.max(target, count) > 1 && `${count} of ${target}`,
     week && weekProgressText(week, isWithin(weekOf(today, calendar.weekStart), day)),
     streak > 0 && streakText(streak),

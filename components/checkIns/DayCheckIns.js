@@ -18,35 +18,33 @@ export function DayCheckIns({ date }) {
   if (!histories) return null;
 
   const day = toDay(date);
-  const isTouched = ({ log }) => countOn(log, day) > 0;
-  const listed = histories.filter((history) => isListedOn(history, day));
-  const others = histories.filter(
-    (one) => !listed.includes(one) && (!one.habit.archived || isTouched(one)),
-  );
-  const waiting = others.filter((history) => !isTouched(history)).length;
+  const belongs = (history) => isListedOn(history, day) || countOn(history.log, day) > 0;
+  const waiting = histories.filter((history) => !belongs(history) && !history.habit.archived);
+  // Always in one order, so that a tick which makes a habit due moves no row under the finger.
+  const shown = histories.filter((one) => belongs(one) || (showsAll && waiting.includes(one)));
   const { completed, total } = progressOn(histories, day);
-  const rowOf = (history) => <CheckInRow key={history.habit.id} history={history} date={date} />;
 
   return (
     <>
       <Heading spaced title="Dailies" aside={total > 0 && `${completed} of ${total} done`} />
       <Rows>
-        {listed.map(rowOf)}
-        {(showsAll ? others : others.filter(isTouched)).map(rowOf)}
-        {waiting > 0 && (
+        {shown.map((history) => (
+          <CheckInRow key={history.habit.id} history={history} date={date} />
+        ))}
+        {waiting.length > 0 && (
           <Row
-            title={showsAll ? "Show fewer" : `${waiting} not due`}
+            title={showsAll ? "Show fewer" : `${waiting.length} not due`}
             aria-expanded={showsAll}
             end={<Icon glyph={showsAll ? ChevronUp : ChevronDown} size={18} tone="muted" />}
             onPress={() => setShowsAll(!showsAll)}
           />
         )}
-        {listed.length + others.length === 0 && (
+        {shown.length + waiting.length === 0 && (
           <Row
             lead={<IconTile icon={Plus} />}
             title="Add a habit"
             detail="Tick it off here each day."
-            onPress={() => router.push("/habit/new")}
+            onPress={() => router.navigate("/habit/new")}
           />
         )}
       </Rows>
