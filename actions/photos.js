@@ -78,11 +78,14 @@ async function hashPicture({ files, crypto }, uri) {
  * Makes a JPEG in the photo folder of any image file: upright, no larger than is kept, and with no
  * tags. Resolves to its `{ id, localUri, width, height }`, or to null if the file is no image.
  */
-export async function storePhotoFile({ ports: { crypto, files, images } }, uri) {
+export async function storePhotoFile(
+  { ports: { crypto, files, images } },
+  uri,
+  id = crypto.newId(),
+) {
   const image = await images.open(uri).catch(() => null);
   if (image === null) return null;
   try {
-    const id = crypto.newId();
     const localUri = photoPathOf(id);
     const size = storedSizeOf(image);
     await files.move(await image.saveAsJpeg(size, JPEG_QUALITY), files.documentUri(localUri));

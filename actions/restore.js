@@ -1,3 +1,4 @@
+import { ratedBy, withMoodRating } from "../domain/formats/importing/moods";
 import { mergeJournals } from "../domain/formats/merge";
 import { contentsOf, outcomeOf } from "../domain/formats/preview";
 import { readJournalFile } from "../domain/formats/readJournalFile";
@@ -12,25 +13,40 @@ import { readWholeJournal } from "./wholeJournal";
  * refused, and otherwise by the offer's `discard()`.
  */
 export async function examineFile(journal, uri, report = unwatched) {
-  const { ports, database } = journal;
+  const { ports } = journal;
+  const { clock } = ports;
   const file = await ports.files.openReader(uri);
   const discard = () => file.close().then(() => ports.files.remove(uri));
   try {
-    const reading = await readJournalFile(file, { report });
+    const reading = await readJournalFile(file, {
+      report,
+      today: clock.today(),
+      timeZone: clock.timeZone(),
+    });
     const { photos, pictures, leftOut } = await checkPhotos(ports, reading, report);
     const records = { ...reading.records, photos };
-    const merge = await database.read((db) => mergeInto(journal, db, records, report));
-    return {
-      records,
-      pictures,
-      contents: contentsOf(records),
-      outcome: outcomeOf(merge, [...reading.leftOut, ...leftOut]),
-      discard,
-    };
+    const preview = await previewOf(journal, records, [...reading.leftOut, ...leftOut], report);
+    return { source: reading.source, imported: reading.imported, pictures, discard, ...preview };
   } catch (error) {
     await discard();
     throw error;
   }
+}
+
+/** The offer of another app's file, with one of its moods given another rating, or none. */
+export async function withMoodRated(journal, offer, { key, rating }, report = unwatched) {
+  const scale = withMoodRating(offer.imported.scale, key, rating);
+  const records = {
+    ...offer.records,
+    entries: await ratedBy(scale, offer.records.entries, report),
+  };
+  const preview = await previewOf(journal, records, offer.outcome.leftOut, report);
+  return { ...offer, imported: { ...offer.imported, scale }, ...preview };
+}
+
+async function previewOf(journal, records, leftOut, report) {
+  const merge = await journal.database.read((db) => mergeInto(journal, db, records, report));
+  return { records, contents: contentsOf(records), outcome: outcomeOf(merge, leftOut) };
 }
 
 /** Merges an offer into the journal in one transaction, and gives the outcome. */
@@ -52,15 +68,19 @@ export async function acceptOffer(journal, offer, report = unwatched) {
   return outcome;
 }
 
-async function storeOffer(journal, { records, pictures, outcome }, report) {
-  const copier = createPictureCopier(journal.ports, pictures);
+async function storeOffer(journal, offer, report) {
+  const { records, outcome } = offer;
+  const copier = createPictureCopier(journal, offer);
   try {
     return await journal.database.write(async (tx) => {
       const merge = await mergeInto(journal, tx, records, report);
-      const photos = asOwnPhotos(merge.changes.photos, journal.settings.getState());
-      await copier.copy(merge, report);
-      await putRecords(tx, { ...merge.changes, photos }, report);
-      return outcomeOf(merge, outcome.leftOut);
+      const { photos, leftOut } = await copier.copy(merge, report);
+      const changes = {
+        ...merge.changes,
+        photos: asOwnPhotos(photos, journal.settings.getState()),
+      };
+      await putRecords(tx, changes, report);
+      return outcomeOf({ ...merge, changes }, [...outcome.leftOut, ...leftOut]);
     });
   } catch (error) {
     await copier.takeBack();

@@ -18,7 +18,7 @@ const OPTIONS = {
 async function inspect(path, { today, export: asExport }) {
   const file = await openReader(path);
   try {
-    const reading = await readJournalFile(file);
+    const reading = await readJournalFile(file, { today, timeZone: "UTC" });
     return asExport ? exportOf(reading.records, new Date()) : summaryOf(reading, today);
   } finally {
     await file.close();

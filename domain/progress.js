@@ -22,3 +22,9 @@ export async function eachSlice(lists, stage, report, visit) {
     done += list.length;
   }
 }
+
+/** Gives `visit(record, index)` each record of one list. */
+export const eachRecord = (list, stage, report, visit) =>
+  eachSlice({ list }, stage, report, (slice, _, start) => {
+    slice.forEach((record, index) => visit(record, start + index));
+  });

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { acceptOffer, examineFile } from "../actions/restore";
+import { acceptOffer, examineFile, withMoodRated } from "../actions/restore";
 import { useJournal } from "../context/journal";
 import { announce } from "../context/toasts";
 import { Cancelled } from "../domain/progress";
@@ -16,7 +16,8 @@ export function useRestore() {
   const [fileName, setFileName] = useState(null);
 
   // A copy that cannot be removed now goes at the next start.
-  useEffect(() => () => void offer?.discard().catch(() => {}), [offer]);
+  const discard = offer?.discard;
+  useEffect(() => () => void discard?.().catch(() => {}), [discard]);
 
   const attempt = (work) => () =>
     run(work).catch((error) => {
@@ -38,8 +39,13 @@ export function useRestore() {
       setStep({});
       setStep({ offer: await examineFile(journal, picked.uri, report) });
     }),
+    rateMood: (key, rating) =>
+      attempt(async (report) => {
+        setStep({ offer: await withMoodRated(journal, offer, { key, rating }, report) });
+      })(),
     restore: attempt(async (report) => {
-      setStep({ outcome: await acceptOffer(journal, offer, report) });
+      const accepted = await acceptOffer(journal, offer, report);
+      setStep({ outcome: { ...accepted, source: offer.source, remarks: offer.imported?.remarks } });
     }),
   };
 }

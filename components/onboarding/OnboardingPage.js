@@ -47,7 +47,7 @@ export function OnboardingPage() {
         <Button
           kind="second"
           shape="tall"
-          title={step === 0 ? "Restore" : "Back"}
+          title={step === 0 ? "Import" : "Back"}
           onPress={() => (step === 0 ? router.navigate("/restore") : setStep(step - 1))}
           style={styles.aside}
         />

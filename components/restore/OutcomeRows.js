@@ -3,17 +3,19 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import ImageOff from "lucide-react-native/icons/image-off";
+import Info from "lucide-react-native/icons/info";
 import Layers from "lucide-react-native/icons/layers";
+import { firstFew } from "../../domain/formats/faults";
 import { RECORD_NOUNS } from "../../domain/formats/preview";
 import { counted } from "../../domain/text";
 import { Fact } from "../data";
 import { Rows } from "../ui";
 
-const NAMED_LEFT_OUT = 5;
+const MOST_REASONS = 8;
 const UNBREAKABLE_SPACE = "\u00a0";
 
 /** What a restore does, in words that are as true before it as after. */
-export function OutcomeRows({ title, outcome, isAllNew }) {
+export function OutcomeRows({ title, outcome, remarks = [], isAllNew }) {
   const { added, filledDays, clashes, photosWithoutPicture, leftOut, hasChanges } = outcome;
   const news = Object.entries(RECORD_NOUNS)
     .filter(([list]) => added[list] > 0)
@@ -23,7 +25,7 @@ export function OutcomeRows({ title, outcome, isAllNew }) {
     <Rows title={title}>
       {!hasChanges && (
         <Fact icon={Check} title="Nothing new">
-          This phone has all of it already.
+          {isAllNew ? "The file holds no days or habits." : "This phone has all of it already."}
         </Fact>
       )}
       {hasChanges && (
@@ -51,12 +53,22 @@ export function OutcomeRows({ title, outcome, isAllNew }) {
           {leftOutText(leftOut)}
         </Fact>
       )}
+      {remarks.map((remark) => (
+        <Fact key={remark.title} icon={Info} title={remark.title}>
+          {remark.text}
+        </Fact>
+      ))}
     </Rows>
   );
 }
 
+/** A line for each reason. */
 function leftOutText(leftOut) {
-  const lines = leftOut.slice(0, NAMED_LEFT_OUT).map(({ what, why }) => `${what}: ${why}`);
-  const rest = leftOut.length - lines.length;
-  return [...lines, ...(rest > 0 ? [`And ${counted(rest, "other")}.`] : [])].join("\n");
+  const reasons = [...new Set(leftOut.map(({ why }) => why))];
+  const lines = reasons.slice(0, MOST_REASONS).map((reason) => {
+    const things = leftOut.filter(({ why }) => why === reason).map(({ what }) => what);
+    return `${firstFew(things)}: ${reason}`;
+  });
+  const rest = reasons.length - lines.length;
+  return [...lines, ...(rest > 0 ? [`And ${counted(rest, "other reason")}.`] : [])].join("\n");
 }

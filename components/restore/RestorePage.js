@@ -10,13 +10,23 @@ export function RestorePage() {
   const restoring = useRestore();
   const { name, body, footer } = stepOf(restoring);
   return (
-    <Page key={name} header={<PageHeader back title="Restore" />} footer={footer}>
+    <Page key={name} header={<PageHeader back title="Import or restore" />} footer={footer}>
       {body}
     </Page>
   );
 }
 
-function stepOf({ fileName, offer, outcome, problem, progress, cancel, choose, restore }) {
+function stepOf({
+  fileName,
+  offer,
+  outcome,
+  problem,
+  progress,
+  cancel,
+  choose,
+  rateMood,
+  restore,
+}) {
   const footerOf = (title, onPress) =>
     progress ? (
       <ProgressCard progress={progress} onCancel={cancel} />
@@ -34,9 +44,17 @@ function stepOf({ fileName, offer, outcome, problem, progress, cancel, choose, r
   if (offer) {
     return {
       name: "preview",
-      body: <RestorePreview fileName={fileName} offer={offer} onChoose={choose} />,
+      body: (
+        <RestorePreview
+          fileName={fileName}
+          offer={offer}
+          isBusy={Boolean(progress)}
+          onChoose={choose}
+          onRateMood={rateMood}
+        />
+      ),
       footer: offer.outcome.hasChanges
-        ? footerOf("Restore", restore)
+        ? footerOf(offer.imported ? "Import" : "Restore", restore)
         : footerOf("Choose another file", choose),
     };
   }

@@ -5,28 +5,33 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { View } from "react-native";
 import { Fact } from "../data";
 import { EmptyNotice, Rows } from "../ui";
+import { ExportHelp } from "./ExportHelp";
 
 export function RestoreStart({ problem }) {
   if (problem) {
     return (
-      <View role="alert" aria-live="polite">
-        <EmptyNotice icon={CircleAlert} title="Nothing has changed" message={problem} />
-      </View>
+      <>
+        <View role="alert" aria-live="polite">
+          <EmptyNotice icon={CircleAlert} title="Nothing has changed" message={problem} />
+        </View>
+        <ExportHelp />
+      </>
     );
   }
   return (
     <>
       <EmptyNotice
         icon={ArchiveRestore}
-        title="Bring your journal back"
-        message="Choose a full archive or a JSON export that you saved from Dayhue."
+        title="Bring your history"
+        message="Choose an archive or JSON export from Dayhue, or a file from one of the apps below."
       />
+      <ExportHelp />
       <Rows>
         <Fact icon={Eye} title="You see it first">
           Dayhue checks the file and shows what it holds before anything changes.
         </Fact>
         <Fact icon={ShieldCheck} title="Nothing here is lost">
-          The file’s days join those on this phone. Restoring twice adds nothing.
+          The file’s days join those on this phone. Bringing it twice adds nothing.
         </Fact>
       </Rows>
     </>

@@ -39,7 +39,7 @@ export function SettingsPage() {
       <Rows title="Your data">
         {photoStore && <BackupRow />}
         <LinkRow icon={Share} title="Export" href="/settings/export" />
-        <LinkRow icon={Download} title="Restore" href="/restore" />
+        <LinkRow icon={Download} title="Import or restore" href="/restore" />
         <LinkRow danger icon={Trash} title="Delete all data" href="/settings/erase" />
       </Rows>
       <Rows title="Dayhue">

@@ -14,7 +14,7 @@ export const RECORD_NOUNS = {
 
 /** What a file holds. `ratingCounts[0]` is the number of days rated 1. */
 export function contentsOf(records) {
-  const dates = records.entries.map(dateOf).sort();
+  const dates = [...new Set([...records.entries, ...records.checkIns].map(dateOf))].sort();
   const ratingCounts = Array(10).fill(0);
   for (const { rating } of records.entries) if (rating !== null) ratingCounts[rating - 1]++;
   return {

@@ -10,14 +10,14 @@ import { openZip } from "./zipReader";
 
 /**
  * Knows a file by its content, reads it, and checks every record. Gives `{ source, records,
- * unknownMoods, leftOut, photoFileOf }`, or a Refusal that names the cause.
+ * imported, unknownMoods, leftOut, photoFileOf }`, or a Refusal that names the cause.
  */
-export async function readJournalFile(file, { report = unwatched, ...choices } = {}) {
+export async function readJournalFile(file, { report = unwatched, ...clock } = {}) {
   const content = await contentOf(file, report);
   const reader = READERS.find(({ recognises }) => recognises(content));
   if (!reader) throw new Refusal(UNREADABLE.foreign);
 
-  const { exported, ...findings } = await reader.read(content, { report, ...choices });
+  const { exported, ...findings } = await reader.read(content, { report, ...clock });
   return {
     source: reader.source,
     records: await checkExport(exported, report),

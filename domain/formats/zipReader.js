@@ -15,7 +15,7 @@ export async function openZip(file, report) {
   return (await readDirectory(file)).map((member) => ({
     name: member.name,
     size: member.size,
-    text: () => textFrom((take) => unpack(file, member, report, take)),
+    text: (reportTo = report) => textFrom((take) => unpack(file, member, reportTo, take)),
     async bytes() {
       requireReadable(member);
       const bytes = new Uint8Array(member.size);
@@ -24,6 +24,12 @@ export async function openZip(file, report) {
     },
   }));
 }
+
+export const fileNameOf = ({ name }) => name.split("/").at(-1);
+
+/** In any folder, since a zip that was unpacked and zipped again lies inside one. */
+export const memberNamed = (members, name) =>
+  members?.find((member) => fileNameOf(member) === name);
 
 function requireReadable({ size, isEncrypted, method }) {
   if (size > MOST_BYTES) throw new Refusal(UNREADABLE.tooLarge);

@@ -4,7 +4,10 @@ import { shiftDate, toDay } from "../../days";
 import { isSamePlan, planOn, plansBefore } from "../../habits/plans";
 import { textOfNote } from "../../notes/text";
 
-const spaced = (text) => text.replace(/\s+/g, " ").trim();
+// An imported note's time can depend on where the phone is, and must not make it another note.
+const IMPORTED_TIME = /^\d\d:\d\d · /gm;
+
+const spaced = (text) => text.replace(IMPORTED_TIME, "").replace(/\s+/g, " ").trim();
 
 function joinNotes(mine, theirs, gap, textOf = String) {
   if (mine === theirs) return mine;

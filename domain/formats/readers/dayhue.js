@@ -1,10 +1,9 @@
 import { photoPathOf } from "../../photos/paths";
 import { ARCHIVED_JSON, EXPORT_FORMAT } from "../exportSchema";
 import { parseJson } from "../parseJson";
+import { memberNamed } from "../zipReader";
 
-// An archive that was unpacked and zipped again lies inside a folder.
-const journalAmong = (members) =>
-  members?.find(({ name }) => name.split("/").at(-1) === ARCHIVED_JSON);
+const journalAmong = (members) => memberNamed(members, ARCHIVED_JSON);
 
 /** Dayhue's own JSON export, and the full archive that holds it. */
 export const dayhue = {
