@@ -31,38 +31,34 @@ export const CheckInRow = memo(function CheckInRow({ history, date }) {
       onRight={look === "done" ? null : () => toggleDone(date, standing)}
       onLeft={count > 0 ? takeOneBack : null}
     >
-      {(unlessPulled) => (
-        <>
-          <Touchable
-            label={`Options for ${habit.name}`}
-            onPress={unlessPulled(() => setHasSheet(true))}
-            style={styles.habit}
-          >
-            <HabitLabel habit={habit} detail={detail} />
-          </Touchable>
-          {target > 1 && count > 0 && (
-            <RoundButton
-              bare
-              icon={Minus}
-              tone="muted"
-              label={`Take one back from ${habit.name}`}
-              onPress={unlessPulled(takeOneBack)}
-            />
-          )}
-          <RoundTick
-            label={`${habit.name}, ${detail}`}
-            standing={standing}
-            onPress={unlessPulled(() => tick(date, standing))}
-          />
-          {hasSheet && (
-            <CheckInSheet
-              linksToHabit
-              history={history}
-              date={date}
-              onClose={() => setHasSheet(false)}
-            />
-          )}
-        </>
+      <Touchable
+        label={`Options for ${habit.name}`}
+        onPress={() => setHasSheet(true)}
+        style={styles.habit}
+      >
+        <HabitLabel habit={habit} detail={detail} />
+      </Touchable>
+      {target > 1 && count > 0 && (
+        <RoundButton
+          bare
+          icon={Minus}
+          tone="muted"
+          label={`Take one back from ${habit.name}`}
+          onPress={takeOneBack}
+        />
+      )}
+      <RoundTick
+        label={`${habit.name}, ${detail}`}
+        standing={standing}
+        onPress={() => tick(date, standing)}
+      />
+      {hasSheet && (
+        <CheckInSheet
+          linksToHabit
+          history={history}
+          date={date}
+          onClose={() => setHasSheet(false)}
+        />
       )}
     </SwipeRow>
   );

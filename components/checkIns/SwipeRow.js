@@ -16,13 +16,11 @@ import { Icon } from "../ui";
 const FAR_ENOUGH = 56;
 const FARTHEST = 88;
 
-/**
- * A card's row that acts when pulled to the right or the left. A side with no handler is stiff.
- * `children` gets a wrapper for its press handlers, so that letting go of a pull presses nothing.
- */
+/** A card's row that acts when pulled to the right or the left. A side with no handler is stiff. */
 export function SwipeRow({ onRight, onLeft, children }) {
   const styles = useStyles();
-  const [isPulled, setIsPulled] = useState(false);
+  // What lies under the row is drawn only once it has been uncovered.
+  const [wasPulled, setWasPulled] = useState(false);
   const pull = useSharedValue(0);
   const pulled = useAnimatedStyle(() => ({ transform: [{ translateX: pull.get() }] }));
 
@@ -30,28 +28,26 @@ export function SwipeRow({ onRight, onLeft, children }) {
     .runOnJS(true)
     .activeOffsetX([-14, 14])
     .failOffsetY([-12, 12])
-    .onStart(() => setIsPulled(true))
+    .onStart(() => setWasPulled(true))
     .onUpdate(({ translationX }) =>
       pull.set(clamp(translationX, onLeft ? -FARTHEST : 0, onRight ? FARTHEST : 0)),
     )
     .onEnd(({ translationX }, wasReleased) => {
       pull.set(withTiming(0, { duration: motion.quick }));
-      setTimeout(() => setIsPulled(false), motion.quick);
       if (wasReleased && translationX > FAR_ENOUGH) onRight?.();
       if (wasReleased && translationX < -FAR_ENOUGH) onLeft?.();
     });
-  const unlessPulled = (onPress) => () => isPulled || onPress();
 
   return (
     <View style={styles.slot}>
-      {isPulled && (
+      {wasPulled && (
         <View style={[StyleSheet.absoluteFill, styles.under]}>
           <Icon glyph={Check} />
           <Icon glyph={Undo} />
         </View>
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[styles.row, pulled]}>{children(unlessPulled)}</Animated.View>
+        <Animated.View style={[styles.row, pulled]}>{children}</Animated.View>
       </GestureDetector>
     </View>
   );
