@@ -2,6 +2,7 @@
 import { PHOTO_FOLDER } from "../domain/photos/paths";
 import { MOST_PHOTOS_A_DAY } from "../domain/photos/picture";
 import { pathsWithoutPhoto } from "../storage/photos";
+import { whilePicking } from "./openLock";
 import { addPhotos } from "./photos";
 
 const PICKING_FOR = "dayhue.pickingFor";
@@ -9,10 +10,11 @@ const STRAY_PATHS = "dayhue.strayPhotoPaths";
 const AFTER_THE_START_MS = 5000;
 
 /** Opens the library. The day is noted first, since Android may close the app behind the picker. */
-export async function pickPictures({ ports: { keyValue, photoLibrary } }, date) {
+export async function pickPictures(journal, date) {
+  const { keyValue, photoLibrary } = journal.ports;
   await keyValue.setItem(PICKING_FOR, date);
   try {
-    return await photoLibrary.pick(MOST_PHOTOS_A_DAY);
+    return await whilePicking(journal, () => photoLibrary.pick(MOST_PHOTOS_A_DAY));
   } finally {
     await keyValue.removeItem(PICKING_FOR);
   }

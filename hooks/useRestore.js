@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { whilePicking } from "../actions/openLock";
 import { acceptOffer, examineFile, withMoodRated } from "../actions/restore";
 import { useJournal } from "../context/journal";
 import { announce } from "../context/toasts";
@@ -33,7 +34,7 @@ export function useRestore() {
     progress,
     cancel,
     choose: attempt(async (report) => {
-      const picked = await journal.ports.documentPicker.pick();
+      const picked = await whilePicking(journal, journal.ports.documentPicker.pick);
       if (!picked) return;
       setFileName(picked.name);
       setStep({});

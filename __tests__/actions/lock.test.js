@@ -7,6 +7,7 @@ import {
   unlockWithBiometrics,
   unlockWithPin,
 } from "../../actions/lock";
+import { pickPictures } from "../../actions/photoUpkeep";
 import { changeSettings } from "../../actions/settings";
 import { aPhone, openTestJournal, restart } from "../../test/journal";
 
@@ -95,6 +96,40 @@ describe("a return", () => {
   test("never unlocks, however quick", async () => {
     const journal = await locked();
     whileAway(journal, (clock) => clock.advance(500));
+    expect(isLocked(journal)).toBe(true);
+  });
+});
+
+describe("the photo picker", () => {
+  test.each([
+    ["on Android, for five minutes", false, ["background"], 300_000],
+    ["on Android, for longer", true, ["background"], 300_001],
+    [
+      "on Android, left while the photos load",
+      true,
+      ["background", "active", "background"],
+      61_000,
+    ],
+    ["on iOS, left for another app", true, ["inactive", "background"], 61_000],
+  ])("%s: locked is %p", async (_, expected, appStates, milliseconds) => {
+    const journal = await withLockOn();
+    const { clock, lifecycle } = journal.ports;
+    journal.ports.photoLibrary = {
+      async pick() {
+        for (const appState of appStates) lifecycle.set(appState);
+        clock.advance(milliseconds);
+        lifecycle.set("active");
+      },
+    };
+    await pickPictures(journal, "2027-01-12");
+    expect(isLocked(journal)).toBe(expected);
+  });
+
+  test("that fails to open lengthens no later absence", async () => {
+    const journal = await withLockOn();
+    journal.ports.photoLibrary = { pick: fail };
+    await expect(pickPictures(journal, "2027-01-12")).rejects.toThrow("Out of order.");
+    whileAway(journal, (clock) => clock.advance(61_000));
     expect(isLocked(journal)).toBe(true);
   });
 });
