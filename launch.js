@@ -11,6 +11,8 @@ import { followBackup } from "./backup/followBackup";
 import { JournalStoreContext, createJournalStore } from "./context/journal";
 import { FONT_FILES } from "./design";
 import { followReminders } from "./notifications/followReminders";
+import { entryQuery } from "./storage/entries";
+import { habitsQuery } from "./storage/habits";
 
 /** What reacts to changes for as long as the journal is open. */
 const FOLLOWERS = [
@@ -29,7 +31,7 @@ export function launch(ports, Frame = Fragment) {
   preventAutoHideAsync();
 
   const journalStore = createJournalStore(async () => {
-    const opening = openJournal(ports, FOLLOWERS);
+    const opening = openJournal(ports, FOLLOWERS).then(withTodayRead);
     // The journal is worth opening even in the system's font.
     await Promise.allSettled([opening, loadAsync(FONT_FILES)]);
     return opening;
@@ -45,4 +47,12 @@ export function launch(ports, Frame = Fragment) {
     );
   });
   return journalStore;
+}
+
+/** So that the first frame already holds the rating and the ticks. */
+async function withTodayRead(journal) {
+  await Promise.all(
+    [habitsQuery, entryQuery(journal.today.getState())].map(journal.queries.preload),
+  );
+  return journal;
 }

@@ -2,8 +2,11 @@ import { migrate } from "./migrations";
 import { createQueue } from "./queue";
 
 // With a rollback journal and secure_delete, a commit leaves no byte of a deleted row in any file.
-// A write-ahead log would keep old pages until its next checkpoint.
+// A write-ahead log would keep old pages until its next checkpoint. Large pages and a 16 MB cache
+// let years of check-ins or notes be read in few trips to the disk.
 const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -16000;
   PRAGMA journal_mode = DELETE;
   PRAGMA secure_delete = ON;
   PRAGMA foreign_keys = ON;

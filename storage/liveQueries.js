@@ -36,6 +36,11 @@ export function createLiveQueries(database) {
   }
 
   return {
+    /** Reads a query before any screen asks. A failure is kept for the screen that does. */
+    async preload(query) {
+      const unsubscribe = resultOf(query).subscribe(() => {});
+      await database.read(unsubscribe);
+    },
     /** A store of `{ value, error }` for one reader, which keeps its last value during a reload. */
     watch(query) {
       let shown = LOADING;

@@ -8,13 +8,16 @@ import { isListedOn } from "../../domain/habits/day";
 import { countOn } from "../../domain/habits/log";
 import { progressOn } from "../../domain/habits/tally";
 import { useHabitHistories } from "../../hooks/useHabitHistories";
-import { Heading, Icon, IconTile, Row, Rows } from "../ui";
+import { Heading, Icon, IconTile, Row, Rows, useIsPastFirstFrame } from "../ui";
 import { CheckInRow } from "./CheckInRow";
+
+const ROWS_IN_VIEW = 7;
 
 /** A day's Dailies, to tick. Those not due wait behind one row, unless they were done anyway. */
 export function DayCheckIns({ date }) {
   const histories = useHabitHistories();
   const [showsAll, setShowsAll] = useState(false);
+  const rowsDrawn = useIsPastFirstFrame() ? Infinity : ROWS_IN_VIEW;
   if (!histories) return null;
 
   const day = toDay(date);
@@ -28,7 +31,7 @@ export function DayCheckIns({ date }) {
     <>
       <Heading spaced title="Dailies" aside={total > 0 && `${completed} of ${total} done`} />
       <Rows>
-        {shown.map((history) => (
+        {shown.slice(0, rowsDrawn).map((history) => (
           <CheckInRow key={history.habit.id} history={history} date={date} />
         ))}
         {waiting.length > 0 && (

@@ -1,5 +1,5 @@
 export { AccentField } from "./AccentField";
-export { BelowTheFold } from "./BelowTheFold";
+export { BelowTheFold, useIsPastFirstFrame } from "./BelowTheFold";
 export { Button, ButtonPair } from "./Button";
 export { Card } from "./Card";
 export { Chip, Chips } from "./Chip";
