@@ -23,7 +23,10 @@ export function createLiveQueries(database) {
   function resultOf(query) {
     if (!results.has(query.key)) {
       forgetOldest();
-      results.set(query.key, createResult(database, query));
+      results.set(
+        query.key,
+        createResult(database, query, () => results.delete(query.key)),
+      );
     }
     return results.get(query.key);
   }
@@ -63,7 +66,7 @@ export function createLiveQueries(database) {
   };
 }
 
-function createResult(database, query) {
+function createResult(database, query, forget) {
   const listeners = new Set();
   const patches = [];
   let stored = LOADING;
@@ -73,6 +76,7 @@ function createResult(database, query) {
   let latestRead;
 
   const isNeeded = () => listeners.size > 0 || patches.length > 0 || Boolean(query.reread);
+  const isAbandoned = () => query.fleeting && !isNeeded();
 
   function publish() {
     const isPatched = patches.length > 0 && stored.value !== undefined;
@@ -90,6 +94,7 @@ function createResult(database, query) {
   }
 
   async function readNow(db) {
+    if (isAbandoned()) return;
     const dates = changedDates;
     changedDates = new Set();
     isQueued = false;
@@ -120,7 +125,7 @@ function createResult(database, query) {
       if (stored === LOADING && listeners.size === 1) refresh();
       return () => {
         listeners.delete(listener);
-        if (query.fleeting && !isNeeded()) store(LOADING);
+        if (isAbandoned()) forget();
       };
     },
     notice(change) {

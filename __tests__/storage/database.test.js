@@ -54,6 +54,24 @@ test("a live read that fails gives its error, not an empty value, until it is tr
   expect(entry.getState().value.rating).toBe(6);
 });
 
+test("fleeting reads that were left are not run, and push no other result out", async () => {
+  const journal = await openTestJournal({ records });
+  const leaveEntry = journal.queries.watch(entryQuery(TODAY)).subscribe(() => {});
+  await stored(journal, entryQuery(TODAY));
+  leaveEntry();
+
+  const reads = [];
+  for (let turn = 1; turn <= 200; turn++) {
+    const query = { key: `key ${turn}`, tables: [], fleeting: true, read: () => reads.push(turn) };
+    const leave = journal.queries.watch(query).subscribe(() => {});
+    if (turn < 200) leave();
+  }
+  await stored(journal, entryQuery(TODAY));
+
+  expect(reads).toEqual([200]);
+  expect(journal.queries.watch(entryQuery(TODAY)).getState().value.rating).toBe(6);
+});
+
 test("settings last over a restart, and one that cannot be stored is taken back", async () => {
   const first = await openTestJournal();
   await changeSettings(first, { theme: "dark" });
