@@ -1,6 +1,7 @@
 import { requireDate } from "../domain/entries/entry";
 import { rangeOfDate } from "../domain/periods";
-import { deleteEntry } from "../storage/entries";
+import { deleteEntry, readEntry } from "../storage/entries";
+import { forgetIfUnnamedAndUnused } from "../storage/locations";
 import { readPhotos } from "../storage/photos";
 import { forgetTypedNote } from "./notes";
 import { discardPhotoFiles } from "./photos";
@@ -14,7 +15,9 @@ export async function eraseEntry(journal, date) {
   try {
     await journal.database.write(async (tx) => {
       photos = await readPhotos(tx, rangeOfDate(date));
+      const { locationId } = await readEntry(tx, date);
       await deleteEntry(tx, date);
+      await forgetIfUnnamedAndUnused(tx, locationId);
     });
   } catch (error) {
     recallTypedNote();

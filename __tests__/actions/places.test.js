@@ -1,3 +1,4 @@
+import { eraseEntry } from "../../actions/eraseEntry";
 import { addPlace, choosePlace, erasePlace, locate, renamePlace } from "../../actions/places";
 import { entryQuery } from "../../storage/entries";
 import { placeUsesQuery } from "../../storage/locations";
@@ -36,6 +37,16 @@ test("a fix needs no name, and is forgotten when it leaves its last day", async 
 
   await choosePlace(journal, "2025-03-03", null);
   expect(await placesIn(journal)).toEqual([]);
+});
+
+test("deleting an entry forgets where it was written, unless the place has a name", async () => {
+  const journal = await openTestJournal();
+  await addPlace(journal, "2025-03-03", { name: "", fix: LISBON });
+  await addPlace(journal, "2025-03-04", { name: "Bakery", fix: PORTO });
+  await eraseEntry(journal, "2025-03-03");
+  await eraseEntry(journal, "2025-03-04");
+
+  expect(await placesIn(journal)).toMatchObject([{ name: "Bakery", days: 0 }]);
 });
 
 test("a fix puts a typed place on the map, but a namesake far away stays apart", async () => {
