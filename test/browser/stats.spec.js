@@ -141,7 +141,7 @@ for (const { weekStart, week, isThisWeek, row } of [
     await app.tab("Week").click();
     if (!isThisWeek) await app.button("Previous week").click();
     await expect(app.button(week)).toBeVisible();
-    await expect(app.button("Best day Sunday 9 of 10")).toBeVisible();
+    await expect(app.button("Best day 9 of 10 Sunday")).toBeVisible();
     await expect(app.button("Swim, 100%, 1 of 1 due day")).toBeVisible();
 
     // January 1 is a Friday, so the first column is the week before either. A cell is 14 points.
