@@ -32,7 +32,7 @@ export function MoodScale({ moods, disabled, onRate }) {
     <>
       <GrowingRows
         title="How good were these moods?"
-        note="The file does not say. If you leave one, its days come in unrated, with their notes and tags."
+        note="The file does not say. A mood that you leave gives its days no rating, but their notes and tags still come in."
         items={moods.filter(({ isKnown }) => !isKnown)}
         rowOf={rowOf}
       />

@@ -70,5 +70,5 @@ function leftOutText(leftOut) {
     return `${firstFew(things)}: ${reason}`;
   });
   const rest = reasons.length - lines.length;
-  return [...lines, ...(rest > 0 ? [`And ${counted(rest, "other reason")}.`] : [])].join("\n");
+  return [...lines, ...(rest > 0 ? [`And ${counted(rest, "other reason")}.`] : [])].join("\n\n");
 }

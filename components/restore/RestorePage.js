@@ -37,7 +37,7 @@ function stepOf({
   if (outcome) {
     return {
       name: "summary",
-      body: <RestoreSummary outcome={outcome} />,
+      body: <RestoreSummary outcome={outcome} onChoose={choose} />,
       footer: footerOf("Open my journal", () => router.dismissTo("/")),
     };
   }

@@ -23,7 +23,7 @@ export function RestoreStart({ problem }) {
       <EmptyNotice
         icon={ArchiveRestore}
         title="Bring your history"
-        message="Choose an archive or JSON export from Dayhue, or a file from one of the apps below."
+        message="Choose a Dayhue archive or JSON export, or a file from an app below."
       />
       <ExportHelp />
       <Rows>

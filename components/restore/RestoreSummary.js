@@ -1,10 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 import { OTHER_APPS } from "../../constants/otherApps";
-import { EmptyNotice } from "../ui";
+import { Button, EmptyNotice } from "../ui";
 import { OutcomeRows } from "./OutcomeRows";
 
-export function RestoreSummary({ outcome }) {
+export function RestoreSummary({ outcome, onChoose }) {
   const appName = OTHER_APPS[outcome.source]?.name;
   return (
     <>
@@ -16,6 +16,7 @@ export function RestoreSummary({ outcome }) {
         />
       </View>
       <OutcomeRows title="What changed" outcome={outcome} remarks={outcome.remarks} />
+      <Button kind="quiet" title="Choose another file" onPress={onChoose} />
     </>
   );
 }

@@ -11,6 +11,14 @@ export async function chooseFile(page, file) {
   await chooser.setFiles(file);
 }
 
+/** Picks a file of this text or these bytes, whose name tells nothing. */
+export const chooseContent = (page, content) =>
+  chooseFile(page, {
+    name: "export",
+    mimeType: "application/octet-stream",
+    buffer: Buffer.from(content),
+  });
+
 /** From Settings, up to the last press. */
 export async function prepareToErase(app) {
   await app.button("Delete all data").click();

@@ -33,6 +33,14 @@ const REMARKS = {
     title: `${counted(days.length, "amount")} rounded`,
     text: "Dayhue counts in whole numbers. No day moves over or under its target.",
   }),
+  skip: (rows) => ({
+    title: `${counted(rows.length, "skip")} among the check-ins`,
+    text: "A skipped day stays skipped, and breaks no streak.",
+  }),
+  habitNote: (rows) => ({
+    title: `${counted(rows.length, "note")} on habits`,
+    text: "Each joins its day’s entry, under the habit’s name.",
+  }),
   habitDescription: (names) => ({
     title: `${counted(names.length, "description")} left out`,
     text: "A habit here has a name, but no question or description.",

@@ -40,6 +40,7 @@ export async function habitsOf({ routines = [] }, { report, findings, today }) {
     });
     found.habitChanges.set(id, change);
     for (const mark of bestOfEachDay(marks)) {
+      if (mark.skipped) findings.remark("skip", mark);
       found.checkIns.push({
         ...mark,
         id: `${id}-${mark.date}`,

@@ -33,10 +33,11 @@ export function findHeader(text, isHeader) {
  */
 export async function readTable(text, { names, index: headerIndex, delimiter }, report, recordOf) {
   const records = [];
+  const columns = new Map(names.map((name) => [name, names.indexOf(name)]));
   const width = names.findLastIndex(Boolean) + 1;
   await eachRow(withPlainLineEnds(text), delimiter, report, (cells, index) => {
     if (index <= headerIndex || !holdsWords(cells)) return;
-    const cell = (name) => cells[names.indexOf(name)]?.trim() ?? "";
+    const cell = (name) => cells[columns.get(name)]?.trim() ?? "";
     const overflow = ["", ...cells.slice(width).filter((spilt) => spilt.trim())].join(delimiter);
     records.push(recordOf({ label: rowLabel(index), cell, overflow }));
   });

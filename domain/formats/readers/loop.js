@@ -34,10 +34,11 @@ export const loop = {
         context.findings.leaveOut(`History of ${shortened(habit.name)}`, "it is not in the file.");
 
       found.routines.push(routineOfLoopHabit(habit, rows, context));
-      for (const { date, note } of rows.filter((row) => row.note)) {
+      for (const row of rows.filter(({ note }) => note)) {
+        context.findings.remark("habitNote", row);
         found.moments.push({
-          date,
-          noteHtml: `<p><b>${escapeText(habit.name)}</b></p>${noteFromText(note)}`,
+          date: row.date,
+          noteHtml: `<p><b>${escapeText(habit.name)}</b></p>${noteFromText(row.note)}`,
         });
       }
     }

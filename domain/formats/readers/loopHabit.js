@@ -24,12 +24,12 @@ export function routineOfLoopHabit(habit, rows, { findings }) {
   } = hasAmounts ? amountsRule(habit, rows) : ticksRule(habit);
 
   function markOf(row) {
-    const { date, value, label } = row;
+    const { date, value } = row;
     if (!isAmount(row)) {
       return { date, count: Number(value === VALUES.YES_MANUAL), skipped: value === VALUES.SKIP };
     }
     const count = Math.max(1, countOf(value / ONE));
-    if (Math.round(count * step * ONE) !== value) findings.remark("roundedAmount", label);
+    if (Math.round(count * step * ONE) !== value) findings.remark("roundedAmount", row);
     return { date, count };
   }
 
