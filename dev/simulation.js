@@ -18,9 +18,9 @@ const isWeekend = (day) => weekdayOf(day) % 6 === 0;
 const RHYTHMS = {
   scattered: (chance, share) => () => chance.happens(share),
   weekends: (chance, share) => (day) => chance.happens(isWeekend(day) ? 0.3 + share : share / 5),
-  runs(chance, share) {
+  runs(chance, share, turnover = 0.25) {
     let isOn = chance.happens(share);
-    return () => (isOn = chance.happens(0.25) ? chance.happens(share) : isOn);
+    return () => (isOn = chance.happens(turnover) ? chance.happens(share) : isOn);
   },
 };
 
@@ -45,28 +45,33 @@ function rateOf({ seed, journals, ...life }, isHit) {
   return hits / journals;
 }
 
-/** `unrated` and `awful` are shares of the days, and `season` is the height of a yearly swing. */
+/**
+ * `unrated` and `awful` are shares of the days, and `season` is the height of a yearly swing. With
+ * `spells`, runs last for weeks, and so does half of the mood’s variance.
+ */
 function simulatedJournal(
   chance,
-  { days: length, realRhythm, unrated = 0, awful = 0, season = 0 },
+  { days: length, realRhythm, unrated = 0, awful = 0, season = 0, spells = false },
 ) {
   const from = toDay("2020-01-01") + chance.between(0, 365);
   const days = daysIn({ from, to: from + length - 1 });
   const subjects = Array.from({ length: UNRELATED }, (_, i) => {
     const rhythm = Object.values(RHYTHMS)[i % 3];
     const share = chance.between(5, 60) / 100;
-    return { id: `unrelated ${i}`, isHabit: i % 2 === 0, on: days.filter(rhythm(chance, share)) };
+    const on = days.filter(rhythm(chance, share, spells ? 0.1 : undefined));
+    return { id: `unrelated ${i}`, isHabit: i % 2 === 0, on };
   });
   const lifted = new Set(realRhythm && days.filter(RHYTHMS[realRhythm](chance, 1 / 3)));
   if (realRhythm) subjects.push({ id: REAL, isHabit: chance.happens(0.5), on: [...lifted] });
 
   const ratings = new Map();
-  const carryOver = chance.between(30, 60) / 100;
+  const carryOver = spells ? 0.93 : chance.between(30, 60) / 100;
   let drift = chance.bell();
   for (const day of days) {
     drift = carryOver * drift + Math.sqrt(1 - carryOver ** 2) * chance.bell();
+    const swing = spells ? (drift + chance.bell()) * Math.SQRT1_2 : drift;
     const calendar = WEEKEND_RISE * isWeekend(day) + season * Math.sin((2 * Math.PI * day) / 365);
-    const mood = 5.8 + SPREAD * drift + calendar + lifted.has(day) - 5 * chance.happens(awful);
+    const mood = 5.8 + SPREAD * swing + calendar + lifted.has(day) - 5 * chance.happens(awful);
     if (!chance.happens(unrated)) ratings.set(day, Math.min(10, Math.max(1, Math.round(mood))));
   }
 

@@ -9,6 +9,7 @@ const ROWS = {
   "… with 3 days in 10 unrated": (life) => falseClaimRate({ ...life, unrated: 0.3 }),
   "… with seasons and a few awful days": (life) =>
     falseClaimRate({ ...life, season: 1, awful: 0.04 }),
+  "… with spells and runs of weeks": (life) => falseClaimRate({ ...life, spells: true }),
   "A real effect called clear": detectionRate,
   "… when it comes in runs": (life) => detectionRate({ ...life, rhythm: "runs" }),
 };

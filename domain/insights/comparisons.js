@@ -14,64 +14,60 @@ import {
 import { NO_EVIDENCE, createTest } from "./evidence";
 
 const USES_NEEDED = 3;
-const DAYS_ASKED_ABOUT = { sameDay: (days) => days, nextDay: (days) => days.map((day) => day + 1) };
 
 /** Returns every comparison that has enough days. It yields after each small piece of work. */
 export function* compareAll({ moodDays, tags, locations, histories }, calendar) {
   const { ratings } = moodDays;
-  const ratedDays = [...ratings.keys()];
   const overall = overallMood(ratings);
   const comparisons = [];
 
-  function compare(question, subject, { days, mood, base, test }) {
+  function add(question, subject, mood, base, test) {
     const gap = gapOf(mood, base);
-    // Something that comes in runs must not get credit for tomorrow by being there tomorrow too.
-    const rival = question === "nextDay" ? subject.days : null;
     // One that no card could show is spared the test, though it still counts as a comparison.
     const canShow = question === "sameDay" ? gap !== 0 : gap > 0;
-    const evidence = canShow ? test(days, rival) : NO_EVIDENCE;
+    const evidence = canShow ? test() : NO_EVIDENCE;
     comparisons.push({ question, subject, mood, base, gap, lift: liftOf(mood, base), ...evidence });
   }
 
-  const weekdayTest = createTest(ratedDays, ratings, { keepsWeekdays: true });
+  const weekdayTest = createTest(ratings, { keepsWeekdays: true });
   for (const subject of weekdaySubjects(moodDays, calendar)) {
     yield;
-    const { days } = subject;
-    const mood = moodOn(ratings, days);
-    if (mood.days > 0)
-      compare("weekday", subject, { days, mood, base: overall, test: weekdayTest });
+    const mood = moodOn(ratings, subject.days);
+    if (mood.days > 0) add("weekday", subject, mood, overall, () => weekdayTest(subject.days));
   }
 
-  const test = createTest(ratedDays, ratings);
-  const labels = [
-    ...tags.map((tag) => tagSubject(tag, moodDays)),
-    ...locations.map((location) => placeSubject(location, moodDays)),
-  ];
+  const test = createTest(ratings);
 
-  for (const [question, asked] of Object.entries(DAYS_ASKED_ABOUT)) {
-    for (const subject of labels) {
+  /** With `decided` days, the base is the rest of those, and no other day plays a part. */
+  function* compare(subject, decided) {
+    const questions = {
+      sameDay: { days: subject.days, among: decided },
+      // Something that comes in runs must not get credit for tomorrow by being there tomorrow too.
+      nextDay: {
+        days: subject.days.map(dayAfter),
+        among: decided?.map(dayAfter),
+        rival: subject.days,
+      },
+    };
+    for (const [question, { days, among, rival }] of Object.entries(questions)) {
       yield;
-      const days = asked(subject.days);
       const mood = moodOn(ratings, days);
-      if (mood.days >= USES_NEEDED) compare(question, subject, { days, mood, base: overall, test });
-    }
-
-    // As in the mood link, a habit's base is the days it was let go, and days off play no part.
-    for (const history of histories) {
-      yield;
-      const subject = habitSubject(history, ALL_TIME);
-      const days = asked(subject.days);
-      const decided = asked(habitDaysOf(history, ALL_TIME, isDecided));
-      const [mood, both] = [moodOn(ratings, days), moodOn(ratings, decided)];
-      const base = moodFrom(both.sum - mood.sum, both.days - mood.days);
-      if (Math.min(mood.days, base.days) < LINK_DAYS_NEEDED) continue;
-      yield;
-      const rated = decided.filter((day) => ratings.has(day));
-      const ownTest = (...series) => createTest(rated, ratings)(...series);
-      compare(question, subject, { days, mood, base, test: ownTest });
+      const base = among ? restOf(moodOn(ratings, among), mood) : overall;
+      if (Math.min(mood.days, base.days) >= (among ? LINK_DAYS_NEEDED : USES_NEEDED))
+        add(question, subject, mood, base, () => test(days, { among, rival }));
     }
   }
+
+  for (const tag of tags) yield* compare(tagSubject(tag, moodDays));
+  for (const location of locations) yield* compare(placeSubject(location, moodDays));
+  // As in the mood link, a habit is set against the days it was let go.
+  for (const history of histories)
+    yield* compare(habitSubject(history, ALL_TIME), habitDaysOf(history, ALL_TIME, isDecided));
   return comparisons;
 }
+
+const dayAfter = (day) => day + 1;
+
+const restOf = (whole, part) => moodFrom(whole.sum - part.sum, whole.days - part.days);
 
 const isDecided = (state) => isCompleted(state) || isLetGo(state);

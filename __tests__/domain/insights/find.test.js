@@ -136,3 +136,16 @@ test("a holiday lifts its own days, and is not said to lift the next", () => {
   });
   expect(clearOnes(insights)).toEqual(["tag holiday"]);
 });
+
+test("something that lifts its own day can lift the next as well", () => {
+  const chance = createChance("both");
+  let [drift, wasOut] = [0, false];
+  const insights = insightsOver(730, () => {
+    const out = chance.happens(0.3);
+    drift = 0.7 * drift + chance.bell();
+    const rating = Math.min(10, Math.max(1, Math.round(5 + drift + out + 0.6 * wasOut)));
+    wasOut = out;
+    return { rating, tags: { out } };
+  });
+  expect(clearOnes(insights)).toEqual(["tag out", "nextDay out"]);
+});
