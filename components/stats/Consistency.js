@@ -1,16 +1,19 @@
-import { StyleSheet, View } from "react-native";
-import { space } from "../../design";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet } from "react-native";
+import { TARGET, space } from "../../design";
 import { percentText } from "../../domain/figures";
 import { tallyOf } from "../../domain/habits/tally";
 import { tallyText } from "../../domain/habits/words";
-import { withThousands } from "../../domain/text";
+import { spokenTally } from "../../domain/stats/words";
 import { openHabit } from "../../hooks/navigation";
-import { BarRow } from "../charts";
-import { Card, Heading, Text } from "../ui";
+import { Card, Heading, Icon, Text, Touchable } from "../ui";
 import { ShortList } from "./ShortList";
+import { TallyRow } from "./TallyRow";
+import { useDueDays } from "./useDueDays";
 
 /** How much of what was due got done in the period, in all and habit by habit. */
 export function Consistency({ period: { range, histories } }) {
+  const dueDays = useDueDays(histories, range);
   const overall = tallyOf(histories, range);
   const rows = histories
     .filter(({ from }) => from <= range.to)
@@ -22,47 +25,41 @@ export function Consistency({ period: { range, histories } }) {
     <>
       <Heading spaced title="Habit consistency" />
       <Card style={styles.card}>
-        <View
-          accessible
-          role="group"
-          aria-label={spoken("Overall", overall)}
-          style={styles.overall}
-        >
-          <Text variant="title" tabular>
-            {percentText(overall.consistency)}
-          </Text>
-          <Text variant="label" tone="second">
-            {tallyText(overall)}
-          </Text>
-        </View>
+        {overall.due > 0 && (
+          <Touchable
+            label={spokenTally("Overall", overall)}
+            onPress={dueDays.open}
+            style={styles.overall}
+          >
+            <Text variant="title" tabular>
+              {percentText(overall.consistency)}
+            </Text>
+            <Text variant="label" tone="second" style={styles.basis}>
+              {tallyText(overall)}
+            </Text>
+            <Icon glyph={ChevronRight} size={16} tone="muted" />
+          </Touchable>
+        )}
         <ShortList items={rows} first={5} style={styles.rows}>
           {({ habit, tally }) => (
-            <BarRow
+            <TallyRow
               key={habit.id}
-              label={spoken(habit.name, tally)}
               title={habit.name}
-              detail={
-                tally.due > 0
-                  ? `${withThousands(tally.done)} of ${withThousands(tally.due)}`
-                  : "Not due"
-              }
-              share={tally.consistency / 100}
+              tally={tally}
               color={habit.color}
-              figure={percentText(tally.consistency)}
               onPress={() => openHabit(habit.id)}
             />
           )}
         </ShortList>
       </Card>
+      {dueDays.sheet}
     </>
   );
 }
 
-const spoken = (name, tally) =>
-  `${name}, ${tally.due > 0 ? `${percentText(tally.consistency)}, ` : ""}${tallyText(tally)}`;
-
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },
-  overall: { alignItems: "baseline", columnGap: space.md, flexDirection: "row", flexWrap: "wrap" },
+  overall: { alignItems: "center", flexDirection: "row", gap: space.md, minHeight: TARGET },
+  basis: { flex: 1 },
   rows: { gap: space.xs },
 });

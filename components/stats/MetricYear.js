@@ -5,10 +5,9 @@ import { space } from "../../design";
 import { partsOf } from "../../domain/days";
 import { YearHeatmap } from "../charts";
 import { Text, TextButton } from "../ui";
-import { openDaysIn } from "./openDaysIn";
 
-/** A YearHeatmap over its `summary`, which leads to the year's days that pass `filters`, if any. */
-export function MetricYear({ year, name, summary = " ", filters, ...cells }) {
+/** A YearHeatmap over its `summary`, which calls `onOpen` if it `hasDays` to lead to. */
+export function MetricYear({ year, name, summary = " ", hasDays, onOpen, ...cells }) {
   const styles = useStyles();
   return (
     <>
@@ -18,12 +17,8 @@ export function MetricYear({ year, name, summary = " ", filters, ...cells }) {
         {...cells}
       />
       <View style={styles.summary}>
-        {filters ? (
-          <TextButton
-            title={summary}
-            icon={ChevronRight}
-            onPress={() => openDaysIn(year, filters)}
-          />
+        {hasDays ? (
+          <TextButton title={summary} icon={ChevronRight} onPress={onOpen} />
         ) : (
           <Text variant="label" tone="second">
             {summary}

@@ -4,6 +4,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDateFormats } from "../../context/journal";
 import { space } from "../../design";
+import { nearestIn } from "../../domain/periods";
 import { nearestRated, ratedBeside } from "../../domain/stats/trend";
 import { trendText } from "../../domain/stats/words";
 import { useTrend } from "../../hooks/useTrend";
@@ -19,11 +20,13 @@ const NO_MARKS = { value: "none", title: "Nothing" };
 export function TrendCard({ period, onZoom }) {
   const trend = useTrend(period);
   const { grains, grain, marks } = trend;
+  // A year can begin long before the journal does, and Month must not then show an empty January.
+  const zoom = (unit, day) => onZoom(unit, nearestIn(period.span, day));
   if (period.mood.days === 0) return null;
 
   return (
     <Card style={styles.card}>
-      <PointedTrend trend={trend} onZoom={onZoom}>
+      <PointedTrend trend={trend} onZoom={zoom}>
         <ChoiceButton
           title="Mark days with"
           words={marks ? `Marked: ${marks.name}` : "Mark days"}

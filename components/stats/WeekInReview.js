@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Smile from "lucide-react-native/icons/smile";
 import Sun from "lucide-react-native/icons/sun";
@@ -18,6 +17,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { tagsQuery } from "../../storage/tags";
 import { Chip, Chips, Heading, Row, Rows } from "../ui";
 import { openDaysIn } from "./openDaysIn";
+import { useDueDays } from "./useDueDays";
 
 const MOST_TAGS = 6;
 
@@ -25,6 +25,7 @@ export function WeekInReview({ period: { range, mood, moodDays, histories } }) {
   const formats = useDateFormats();
   const best = highestDayOf(moodDays.ratings);
   const tally = tallyOf(histories, range);
+  const dueDays = useDueDays(histories, range);
   const usedTags = (useLiveQuery(tagsQuery) ?? [])
     .map((tag) => tagSubject(tag, moodDays))
     .filter(({ days }) => days.length > 0)
@@ -55,7 +56,7 @@ export function WeekInReview({ period: { range, mood, moodDays, histories } }) {
             title="Dailies kept"
             detail={tallyText(tally)}
             value={percentText(tally.consistency)}
-            onPress={() => router.navigate("/dailies")}
+            onPress={dueDays.open}
           />
         )}
         {usedTags.length > 0 && (
@@ -72,6 +73,7 @@ export function WeekInReview({ period: { range, mood, moodDays, histories } }) {
           </Chips>
         )}
       </Rows>
+      {dueDays.sheet}
     </>
   );
 }

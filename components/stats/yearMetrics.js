@@ -10,7 +10,6 @@ import { averageText } from "../../domain/figures";
 import { progressOn, tallyOf } from "../../domain/habits/tally";
 import { tallyText } from "../../domain/habits/words";
 import { overallMood } from "../../domain/stats/mood";
-import { habitSubject } from "../../domain/stats/subjects";
 import { totalOf } from "../../domain/stats/totals";
 import { counted } from "../../domain/text";
 import { useHabitHistories } from "../../hooks/useHabitHistories";
@@ -19,6 +18,8 @@ import { ratingsQuery } from "../../storage/entries";
 import { moodDaysQuery, photoCountsQuery, writtenDaysQuery } from "../../storage/moodDays";
 import { useHabitCells } from "../habits";
 import { MetricYear } from "./MetricYear";
+import { openDaysIn } from "./openDaysIn";
+import { useDueDays } from "./useDueDays";
 
 const PHOTOS_FOR_FULL_COLOR = 4;
 
@@ -44,7 +45,8 @@ function MoodYear({ year }) {
         ratings &&
         (days ? `Average ${averageText(average)} over ${counted(days, "day")}` : "No days rated")
       }
-      filters={days > 0 && { rated: 1 }}
+      hasDays={days > 0}
+      onOpen={() => openDaysIn(year, { rated: 1 })}
       colorOf={(day) => (ratings?.has(day) ? moodOf(ratings.get(day)).color : null)}
       describe={(day) => spokenRating(ratings?.get(day))}
     />
@@ -54,10 +56,10 @@ function MoodYear({ year }) {
 function DailiesYear({ year }) {
   const histories = useHabitHistories() ?? [];
   return (
-    <MetricYear
+    <DueYear
       year={year}
       name="Dailies done"
-      summary={tallyText(tallyOf(histories, year))}
+      histories={histories}
       colorOf={(day) => {
         const { completed, total } = progressOn(histories, day);
         return shadeOf(ACCENTS.Blue, completed / total);
@@ -77,7 +79,8 @@ function WrittenYear({ year }) {
       year={year}
       name="Entries written"
       summary={days && `${counted(days.size, "entry", "entries")} written`}
-      filters={days?.size > 0 && { written: 1 }}
+      hasDays={days?.size > 0}
+      onOpen={() => openDaysIn(year, { written: 1 })}
       colorOf={(day) => (days?.has(day) ? ACCENTS.Violet : null)}
       describe={(day) => (days?.has(day) ? "Written" : "Nothing written")}
     />
@@ -92,7 +95,8 @@ function PhotosYear({ year }) {
       year={year}
       name="Photos"
       summary={counts && `${counted(totalOf(counts), "photo")} on ${counted(counts.size, "day")}`}
-      filters={counts?.size > 0 && { photos: 1 }}
+      hasDays={counts?.size > 0}
+      onOpen={() => openDaysIn(year, { photos: 1 })}
       colorOf={(day) => shadeOf(ACCENTS.Pink, countOn(day) / PHOTOS_FOR_FULL_COLOR)}
       describe={(day) => counted(countOn(day), "photo")}
     />
@@ -107,7 +111,8 @@ export function TagYear({ year, tag }) {
       year={year}
       name={tag.name}
       summary={moodDays && `Used on ${counted(days.size, "day")}`}
-      filters={days.size > 0 && { tagId: tag.id }}
+      hasDays={days.size > 0}
+      onOpen={() => openDaysIn(year, { tagId: tag.id })}
       colorOf={(day) => (days.has(day) ? tag.color : null)}
       describe={(day) => `${days.has(day) ? "With" : "Without"} ${tag.name}`}
     />
@@ -115,14 +120,24 @@ export function TagYear({ year, tag }) {
 }
 
 export function HabitYear({ year, history }) {
-  const { name, days, filters } = habitSubject(history, year);
+  const cells = useHabitCells(history);
+  return <DueYear year={year} name={history.habit.name} histories={[history]} {...cells} />;
+}
+
+// Search leaves out the days that hold nothing but check-ins, so these lead to a list of their own.
+function DueYear({ year, histories, ...rest }) {
+  const tally = tallyOf(histories, year);
+  const { open, sheet } = useDueDays(histories, year);
   return (
-    <MetricYear
-      year={year}
-      name={name}
-      summary={`Done on ${counted(days.length, "day")}`}
-      filters={days.length > 0 && filters}
-      {...useHabitCells(history)}
-    />
+    <>
+      <MetricYear
+        year={year}
+        summary={tallyText(tally)}
+        hasDays={tally.due > 0}
+        onOpen={open}
+        {...rest}
+      />
+      {sheet}
+    </>
   );
 }

@@ -1,4 +1,6 @@
 import { partsOf } from "../days";
+import { percentText } from "../figures";
+import { tallyText } from "../habits/words";
 import { counted } from "../text";
 import { gapOf, liftOf } from "./mood";
 
@@ -24,6 +26,10 @@ export function basisText({ unit, mood, before }, formats) {
 
 /** "+1.3" or "−0.4". */
 export const gapText = (gap) => `${gap < 0 ? "−" : "+"}${Math.abs(gap).toFixed(1)}`;
+
+/** "Walk, 75%, 3 of 4 due days". */
+export const spokenTally = (name, tally) =>
+  `${name}, ${tally.due > 0 ? `${percentText(tally.consistency)}, ` : ""}${tallyText(tally)}`;
 
 /** The trend as it is spoken. At least one point must be rated. */
 export function trendText(points, grain, formats) {

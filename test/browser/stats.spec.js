@@ -113,6 +113,10 @@ test("the trend is read by drag or by buttons, skips gaps, marks a tag and zooms
   await expect(words("3 days · gym 1 time")).toBeVisible();
   await app.button("Earlier point").click();
   await app.button("Zoom in").click();
+  await app.tab("Month").click();
+  await expect(words("Wed, Nov 6")).toBeVisible();
+  await app.tab("Year").click();
+  await expect(app.button("Previous year")).toBeVisible();
   await expect(words("November 2024")).toBeVisible();
   await app.button("Zoom in").click();
   await expect(words("Wed, Nov 6")).toBeVisible();
@@ -183,7 +187,7 @@ test("the heatmap shows each metric, and 200 tags stay easy to use", async ({ ap
     ["Dailies done", "1 of 4 due days"],
     ["Entries written", "4 entries written"],
     ["Photos", "3 photos on 2 days"],
-    ["Walk", "Done on 1 day"],
+    ["Walk", "1 of 4 due days"],
     ["tag 199", "Used on 1 day"],
   ]) {
     await app.button(shown).click();
@@ -192,6 +196,32 @@ test("the heatmap shows each metric, and 200 tags stay easy to use", async ({ ap
     await expect(picture(page, `${metric} in 2025: ${summary}`)).toBeVisible();
     shown = metric;
   }
+});
+
+test("consistency leads to its days, even those that hold only a tick or a miss", async ({
+  app,
+  page,
+}) => {
+  const [walk, read] = [
+    aHabit("Walk", { startDate: "2024-12-30" }),
+    aHabit("Read", { startDate: march(18) }),
+  ];
+  const records = {
+    habits: [walk, read],
+    checkIns: [aCheckIn(walk, "2024-12-31"), aCheckIn(walk, march(18)), aCheckIn(read, march(18))],
+    entries: rated({ 1: 5, 2: 5, 3: 5 }),
+  };
+  await app.start({ now, records, path: "/stats" });
+  await app.tab("All").click();
+  // Walk was due on 2 + 31 + 28 + 19 days, and Read on 2.
+  await app.button("Overall, 4%, 3 of 82 due days").click();
+  await app.button("2024, 50%, 1 of 2 due days").click();
+  await page.getByRole("dialog", { name: "2024" }).getByRole("button", { name: "Done" }).click();
+  await app.button("2025, 3%, 2 of 80 due days").click();
+  await app.button("March, 10%, 2 of 21 due days").click();
+  await expect(app.button("Wed, Mar 19, 0%, 0 of 2 due days")).toBeVisible();
+  await app.button("Tue, Mar 18, 100%, 2 of 2 due days").click();
+  await expect(page).toHaveURL(/day\/2025-03-18/);
 });
 
 test("insights put clear patterns first, open their days, and follow a new rating", async ({
