@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { controls } from "./controls";
 import { browserPorts } from "./standIns";
 
@@ -26,6 +27,8 @@ export function createDevTools(journalStore) {
     /** Loads one of SAMPLES by its key. `options` may set `seed`, or any of its sizes. */
     loadSample: async (name, options) =>
       (await loaders()).loadSample(await opened(), name, options),
+    /** Plays a link that reaches the app while it is running. */
+    openLink: (href) => router.navigate(href),
     /** The pending reminders, soonest first. */
     reminders: browserPorts.notifier.plan.getState,
     /** Plays a tap on one that `reminders` gave. */

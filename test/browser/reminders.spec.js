@@ -17,6 +17,18 @@ test("Jan 12’s 23:00 reminder, tapped at 00:20, opens Jan 12 from wherever the
   await expect(app.button("Tuesday, January 12")).toBeVisible();
 });
 
+test("a tapped reminder asks before it leaves a form with changes", async ({ app, page }) => {
+  await app.start({ now: "2027-01-12T22:00Z", records });
+  await app.tab("Dailies").click();
+  await page.getByRole("button", { name: /new habit/i }).click();
+  await app.textbox("Name").fill("Stretch");
+  const tapReminder = await firstReminder(page);
+  await stayAway(app, page, 140 * 60);
+  await tapReminder();
+  await app.button("Discard").click();
+  await expect(app.heading("Yesterday")).toBeVisible();
+});
+
 test("today’s reminder opens today, which still moves on at midnight", async ({ app, page }) => {
   await app.start({ now: "2027-01-12T22:00Z", records });
   await app.button("Previous day").click();
