@@ -10,26 +10,26 @@ const WHILE_OPEN = {
   shouldSetBadge: false,
 };
 
-let hasAsked = false;
+let isPrepared = false;
 
-/** Asks once a run. Android's prompt counts as leaving the app, and a return plans again. */
-async function mayNotify() {
-  if (hasAsked) return (await Notifications.getPermissionsAsync()).granted;
-
+/** Once a run: a request counts as leaving the app on Android, and a return plans again. */
+async function prepare() {
   Notifications.setNotificationHandler({ handleNotification: async () => WHILE_OPEN });
   // Android shows its permission prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: "Reminders",
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-  const { granted } = await Notifications.requestPermissionsAsync();
-  hasAsked = true;
-  return granted;
+  // Even a request with nothing to ask pauses the app there, and can close the fingerprint prompt.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+  isPrepared = true;
 }
 
 export const localNotifier = defineNotifier({
   async schedule(id, time, repeat, { title, body, date }) {
-    if (!(await mayNotify())) return false;
+    if (!isPrepared) await prepare();
+    if (!(await Notifications.getPermissionsAsync()).granted) return false;
     const when =
       repeat === "daily"
         ? { type: "daily", hour: time.getHours(), minute: time.getMinutes() }

@@ -26,8 +26,9 @@ export function createScheduler({ notifier, clock }) {
       return isAllowed;
     }
 
-    const [first, ...others] = plan
-      .filter(({ id }) => !held.has(id))
+    // With nothing new, one is handed over again, to learn of a permission taken back since.
+    const missing = plan.filter(({ id }) => !held.has(id));
+    const [first, ...others] = (missing.length > 0 ? missing : plan.slice(-1))
       .map((reminder) => ({ ...reminder, instant: instantAt(reminder, timeZone) }))
       .filter(({ instant }) => instant - clock.now() > LEAST_NOTICE);
     // The first settles the permission. The others go together, before the phone suspends the app.

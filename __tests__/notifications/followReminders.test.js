@@ -155,6 +155,18 @@ test("permission is first needed with a reminder, and is taken up on return once
   expect(journal.refusedReminders.getState()).toBe(0);
 });
 
+test("a permission taken back while away is noticed on return, though the plan is the same", async () => {
+  const isAllowed = jest.fn(() => true);
+  const journal = await reminding({ daily: "21:00", isAllowed });
+  journal.ports.lifecycle.set("background");
+  await pending(journal);
+
+  isAllowed.mockReturnValue(false);
+  journal.ports.lifecycle.set("active");
+  await pending(journal);
+  expect(journal.refusedReminders.getState()).toBe(1);
+});
+
 test("a call that failed is made again by the next plan", async () => {
   const journal = await reminding({ daily: "21:00" });
   await pending(journal);
