@@ -10,16 +10,18 @@ import { Button, EmptyNotice, Page, PageHeader, Text } from "../ui";
 import { PinPad } from "./PinPad";
 
 export const NEW_PIN = "Choose a new PIN";
+const ERASE = "Erase the journal";
 
 /** The ways out when the PIN is forgotten, or did not come along to this phone. */
 export function PinRecovery({ onBack }) {
   const hasPin = useLock("hasPin");
   const newPin = useNewPin(NEW_PIN);
   const [step, setStep] = useState("choice");
+  const title = hasPin ? "Forgotten PIN" : "Dayhue is locked";
   const header = (
     <PageHeader
       back={hasPin || step !== "choice"}
-      title={hasPin ? "Forgotten PIN" : "Dayhue is locked"}
+      title={step === "erase" ? ERASE : title}
       onBack={step === "choice" ? onBack : () => setStep("choice")}
     />
   );
@@ -83,7 +85,7 @@ function WaysOut({ hasPin, onProved }) {
           title="Start again"
           message="Nobody can look up your PIN. You can erase this journal and begin a new one, or restore an export afterwards."
         >
-          <Button kind="second" title="Erase the journal" onPress={behind(confirmOwner, "erase")} />
+          <Button kind="second" title={ERASE} onPress={behind(confirmOwner, "erase")} />
         </EmptyNotice>
       )}
     </>

@@ -13,7 +13,7 @@ const CREDITS = [
   },
   {
     title: "Town names",
-    detail: "From GeoNames (geonames.org), under CC BY 4.0",
+    detail: "From GeoNames, under CC BY 4.0",
     url: "https://www.geonames.org",
   },
   {

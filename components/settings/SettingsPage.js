@@ -12,7 +12,7 @@ import { useJournal, usePorts, useSetting } from "../../context/journal";
 import { usePerform } from "../../hooks/usePerform";
 import { BackupRow } from "../backup";
 import { LockRows } from "../lock";
-import { Page, PageHeader, Row, Rows } from "../ui";
+import { Group, Page, PageHeader, Row, Rows } from "../ui";
 import { DailyReminderRow } from "./DailyReminderRow";
 import { NotificationsOffRow } from "./NotificationsOffRow";
 import { ThemeSegments } from "./ThemeSegments";
@@ -24,7 +24,9 @@ export function SettingsPage() {
   const refusedCount = useStore(useJournal().refusedReminders);
   return (
     <Page header={<PageHeader back title="Settings" />}>
-      <ThemeSegments />
+      <Group title="Theme">
+        <ThemeSegments />
+      </Group>
       <Rows title="Your days">
         <DailyReminderRow
           value={useSetting("reminderTime")}

@@ -8,8 +8,8 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** A card of rows with a hairline between them, under an optional `title` and above a `note`. */
-export function Rows({ title, note, children, ...rest }) {
+/** Its children under an optional `title` and above a `note`. */
+export function Group({ title, note, children, ...rest }) {
   const styles = useStyles();
   return (
     <View style={styles.group} {...rest}>
@@ -18,6 +18,21 @@ export function Rows({ title, note, children, ...rest }) {
           {title}
         </Text>
       )}
+      {children}
+      {note && (
+        <Text variant="caption" tone="muted" style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A group that is a card of rows, with a hairline between them. */
+export function Rows({ children, ...rest }) {
+  const styles = useStyles();
+  return (
+    <Group {...rest}>
       <Card style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <View key={row.key} style={index > 0 && styles.divided}>
@@ -25,12 +40,7 @@ export function Rows({ title, note, children, ...rest }) {
           </View>
         ))}
       </Card>
-      {note && (
-        <Text variant="caption" tone="muted" style={styles.note}>
-          {note}
-        </Text>
-      )}
-    </View>
+    </Group>
   );
 }
 

@@ -22,7 +22,7 @@ export { Pager } from "./Pager";
 export { PeriodPager } from "./PeriodPager";
 export { DateDialog, DateRow, TimeRow } from "./pickers";
 export { RoundButton } from "./RoundButton";
-export { Row, Rows, SwitchRow } from "./Rows";
+export { Group, Row, Rows, SwitchRow } from "./Rows";
 export { SearchableRows } from "./SearchableRows";
 export { Segments } from "./Segments";
 export { Sheet } from "./Sheet";
