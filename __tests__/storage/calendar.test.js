@@ -23,7 +23,7 @@ const events = [
 ];
 const TIMELINE = [
   ...["2025-03-10", "2025-03-08", "2025-03-05", "2025-03-04"],
-  ...["2020-01-15", "2019-06-01", "2019-01-15", "2018-01-15"],
+  ...["2020-01-15", "2019-06-01", "2018-01-15"],
 ];
 
 test("however much of the timeline is read, it is the start of the whole", async () => {
@@ -33,4 +33,14 @@ test("however much of the timeline is read, it is the start of the whole", async
     const latest = await stored(journal, latestEntryDaysQuery(today, count));
     expect(timelineDays(latest, events, today).map(toDate)).toEqual(TIMELINE.slice(0, count));
   }
+});
+
+test.each([
+  [["2023-02-01"], "2025-03-10", ["2024-05-05", "2023-05-05", "2023-02-01", "1962-05-05"]],
+  [[], "2025-03-10", ["2024-05-05", "1962-05-05"]],
+  [[], "1990-05-31", ["1990-05-05", "1962-05-05"]],
+])("with entries on %j, a birthday of 1962 seen from %s gives %j", (dates, last, timeline) => {
+  const birthday = anEvent("Mum", "1962-05-05", { recurrence: "yearly" });
+  const latest = { entryDays: dates.map(toDay), count: 60 };
+  expect(timelineDays(latest, [birthday], toDay(last)).map(toDate)).toEqual(timeline);
 });

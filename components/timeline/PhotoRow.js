@@ -11,8 +11,8 @@ export function PhotoRow({ photos, most, style }) {
   const others = photos.length - most;
   return (
     <View style={[styles.row, style]}>
-      {photos.slice(0, most).map((photo) => (
-        <PhotoThumbnail key={photo.id} photo={photo} style={styles.photo} />
+      {photos.slice(0, most).map((photo, column) => (
+        <PhotoThumbnail key={column} photo={photo} style={styles.photo} />
       ))}
       {others > 0 && (
         <View accessible role="img" aria-label={counted(others, "more photo")} style={styles.more}>

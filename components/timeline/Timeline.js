@@ -17,7 +17,9 @@ const AT_ONCE = { minimumViewTime: 0 };
  */
 export const Timeline = memo(function Timeline({ top, ...rest }) {
   const { dates, readMore } = useTimeline(top);
-  return dates && <DayList dates={dates} top={top} onEndReached={readMore} {...rest} />;
+  if (!dates) return null;
+  // The list holds its place as rows arrive, which would leave a new first day above the fold.
+  return <DayList key={dates[0]} dates={dates} top={top} onEndReached={readMore} {...rest} />;
 });
 
 function DayList({ dates, top, clearance, onPass, onEndReached }) {

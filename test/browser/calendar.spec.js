@@ -98,3 +98,16 @@ test("the timeline reads on to the first day, and the month follows it there", a
   await app.tab("Timeline").click();
   await expect(buttonLike(page, /^Sat, Oct 31, 2026.*Page 61/)).toBeInViewport();
 });
+
+test("a day rated while the timeline is open comes into view at its top", async ({ app, page }) => {
+  const entries = Array.from({ length: 20 }, (_, index) =>
+    anEntry(shiftDate("2027-01-11", -index), { rating: 5 }),
+  );
+  await app.start({ records: { entries }, path: "/calendar" });
+  await app.tab("Timeline").click();
+  await expect(buttonLike(page, /^Monday, January 11 5 of 10/)).toBeVisible();
+  await app.tab("Today").click();
+  await app.rating(9).click();
+  await app.tab("Calendar").click();
+  await expect(buttonLike(page, /^Tuesday, January 12 9 of 10/)).toBeInViewport({ ratio: 1 });
+});
