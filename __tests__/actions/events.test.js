@@ -35,6 +35,18 @@ test.each([
   expect(await stored(journal, eventsQuery)).toEqual([]);
 });
 
+test.each([
+  ["monthly", "2025-01-31", "2025-02-02"],
+  ["monthly", "2025-01-01", "2025-01-31"],
+  ["yearly", "2024-02-29", null],
+  ["weekly", "2025-03-07", "2025-03-14"],
+  ["daily", "2025-03-03", "2025-03-04"],
+])("the form takes a %s event from %s to %s", async (recurrence, startDate, endDate) => {
+  const journal = await openTestJournal();
+  await keepEvent(journal, form({ recurrence, startDate, endDate }));
+  expect(await stored(journal, eventsQuery)).toMatchObject([{ recurrence, startDate, endDate }]);
+});
+
 test("a file's event may run into its own repeat, but not without bound or backwards", () => {
   const isRead = (endDate, start = "2025-03-03") =>
     eventSchema.safeParse(anEvent("Any", start, { recurrence: "daily", endDate })).success;

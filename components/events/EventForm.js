@@ -66,7 +66,7 @@ export function EventForm({ title, initialValues, save, erase }) {
           <CategoryChips
             wording="one"
             value={values.category}
-            onChange={(category) => set(choosingCategory(values, category))}
+            onChange={(category) => set(choosingCategory(values, category, initialValues))}
           />
         </Chips>
       </Field>

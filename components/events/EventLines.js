@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { useDateFormats } from "../../context/journal";
 import { space } from "../../design";
-import { timeTextOn, yearsText } from "../../domain/events/words";
+import { briefTextOn } from "../../domain/events/words";
 import { Icon, Text } from "../ui";
 import { CATEGORY_LOOKS } from "./categories";
 
 const MOST_LINES = 5;
 
-const unbroken = (text) => text.replaceAll(" ", "\u00a0");
+/** A line may break only beside a dot. */
+const unbroken = (text) => text.replaceAll(" ", "\u00a0").replaceAll("·\u00a0", "· ");
 
 /** A day's events in small, a line each, inside something that opens the day. */
 export function EventLines({ occurrences, day }) {
@@ -20,7 +21,7 @@ export function EventLines({ occurrences, day }) {
           <Text variant="label" tone="second" numberOfLines={2} style={styles.words}>
             {occurrence.event.title}
             <Text variant="caption" tone="muted">
-              {` · ${unbroken(yearsText(occurrence) ?? timeTextOn(occurrence, day, formats))}`}
+              {` · ${unbroken(briefTextOn(occurrence, day, formats))}`}
             </Text>
           </Text>
         </View>

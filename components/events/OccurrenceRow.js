@@ -1,6 +1,6 @@
 import { useDateFormats, useToday } from "../../context/journal";
 import { toDay } from "../../domain/days";
-import { distanceText, whenText, yearsText } from "../../domain/events/words";
+import { howFarText, whenText, yearsText } from "../../domain/events/words";
 import { openEvent } from "../../hooks/navigation";
 import { IconTile, Row } from "../ui";
 import { CATEGORY_LOOKS } from "./categories";
@@ -16,7 +16,7 @@ export function OccurrenceRow({ occurrence }) {
       lead={<IconTile icon={CATEGORY_LOOKS[category].icon} />}
       title={title}
       detail={[whenText(occurrence, today, formats), rhythm].filter(Boolean).join(" · ")}
-      value={distanceText(occurrence, today)}
+      value={howFarText(occurrence, today)}
       end={null}
       onPress={() => openEvent(id)}
     />

@@ -5,6 +5,6 @@ export function agendaOf(events, day) {
   const nearest = events.map((event) => nearestOccurrence(event, day)).sort(inOrder);
   return {
     coming: nearest.filter(({ to }) => to >= day),
-    past: nearest.filter(({ to }) => to < day).reverse(),
+    past: nearest.filter(({ to }) => to < day).sort((a, b) => b.to - a.to || inOrder(b, a)),
   };
 }

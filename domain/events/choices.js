@@ -14,9 +14,16 @@ export const blankEvent = (startDate) => ({
   note: "",
 });
 
-export function choosingCategory(event, category) {
-  const comesEachYear = countsYears(category) && event.recurrence === "none";
-  return comesEachYear ? { category, recurrence: "yearly" } : { category };
+/** A birthday comes each year. Leaving that category brings back the repeat that was `stored`. */
+export function choosingCategory(event, category, stored) {
+  const [wasYearly, isYearly] = [event.category, category].map(countsYears);
+  if (isYearly && !wasYearly && event.recurrence === "none") {
+    return { category, recurrence: "yearly" };
+  }
+  if (wasYearly && !isYearly && event.recurrence === "yearly") {
+    return { category, ...choosingRecurrence(stored.recurrence) };
+  }
+  return { category };
 }
 
 /** A start that passes the end takes the end along, so that the event keeps its length. */

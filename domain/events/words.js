@@ -1,8 +1,8 @@
-import { partsOf, toDay, weekdayOf } from "../days";
-import { counted } from "../text";
+import { partsOf, toDate, toDay, weekdayOf } from "../days";
+import { distanceText } from "../memories";
+import { nearestIn } from "../periods";
 import { timeOf } from "./occurrences";
 
-const DAYS_IN_YEAR = 365.25;
 const SHORTEST_MONTH = 28;
 
 function ordinal(number) {
@@ -25,6 +25,12 @@ export function timeTextOn({ event, from, to }, day, formats) {
   return from === to ? "All day" : `Day ${day - from + 1} of ${to - from + 1}`;
 }
 
+/** The same with the years that it counts, which take the place of "All day". */
+export function briefTextOn(occurrence, day, formats) {
+  const [time, years] = [timeTextOn(occurrence, day, formats), yearsText(occurrence)];
+  return years && timeOf(occurrence.event) ? `${time} · ${years}` : (years ?? time);
+}
+
 /** "Tue, Oct 27 · 9:30 AM" or "Oct 31 – Nov 2". */
 export function whenText({ event, from, to }, today, formats) {
   const days = from === to ? formats.nearby(from, today) : formats.span({ from, to }, today);
@@ -32,16 +38,10 @@ export function whenText({ event, from, to }, today, formats) {
 }
 
 /** "today", "in 12 days" or "3 months ago". */
-export function distanceText({ from, to }, today) {
-  if (from > today) return from === today + 1 ? "tomorrow" : `in ${lengthText(from - today)}`;
-  if (to < today) return to === today - 1 ? "yesterday" : `${lengthText(today - to)} ago`;
-  return from === today ? "today" : "under way";
-}
-
-function lengthText(days) {
-  if (days < 100) return counted(days, "day");
-  const months = Math.round((days * 12) / DAYS_IN_YEAR);
-  return months < 24 ? counted(months, "month") : counted(Math.floor(months / 12), "year");
+export function howFarText(occurrence, today) {
+  const nearest = nearestIn(occurrence, today);
+  if (nearest === today && occurrence.from < today) return "under way";
+  return distanceText(toDate(nearest), toDate(today)).toLowerCase();
 }
 
 const RHYTHMS = {

@@ -1,7 +1,13 @@
 import { createDateFormats } from "../../../domain/dateFormats";
 import { toDay } from "../../../domain/days";
 import { nearestOccurrence } from "../../../domain/events/occurrences";
-import { distanceText, repeatText, whenText, yearsText } from "../../../domain/events/words";
+import {
+  briefTextOn,
+  howFarText,
+  repeatText,
+  whenText,
+  yearsText,
+} from "../../../domain/events/words";
 import { anEvent } from "../../../test/records";
 
 const formats = createDateFormats({ languageTag: "en-US", uses24HourClock: true });
@@ -27,11 +33,12 @@ test.each([
   ["2024-12-30", "2025-03-03", "Dec 30, 2024 – Mar 3, 2025", "under way"],
   ["2025-02-27", "2025-03-02", "Feb 27 – Mar 2", "yesterday"],
   ["2024-09-01", "2024-09-03", "Sep 1 – Sep 3, 2024", "6 months ago"],
+  ["2023-03-10", null, "Fri, Mar 10, 2023", "1 year ago"],
   ["2015-03-03", null, "Tue, Mar 3, 2015", "10 years ago"],
 ])("%s to %s reads as %s, %s", (start, endDate, when, distance) => {
   const occurrence = nearest(start, { endDate });
   expect(whenText(occurrence, TODAY, formats)).toBe(when);
-  expect(distanceText(occurrence, TODAY)).toBe(distance);
+  expect(howFarText(occurrence, TODAY)).toBe(distance);
 });
 
 test.each([
@@ -42,4 +49,14 @@ test.each([
   ["yearly", "2025-03-29", null, "Every year on Mar 29"],
 ])("%s from %s until %s reads as %s", (recurrence, startDate, recurrenceEnd, text) => {
   expect(repeatText({ recurrence, startDate, recurrenceEnd }, formats)).toBe(text);
+});
+
+test("an anniversary with a time shows both the time and its years", () => {
+  const brief = (fields) =>
+    briefTextOn(nearest("2013-03-03", { recurrence: "yearly", ...fields }), TODAY, formats);
+  expect(brief({ category: "other" })).toBe("All day");
+  expect(brief({ category: "anniversary" })).toBe("12th anniversary");
+  expect(brief({ category: "anniversary", allDay: false, time: "19:00" })).toBe(
+    "19:00 · 12th anniversary",
+  );
 });
