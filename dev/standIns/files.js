@@ -3,6 +3,9 @@ import { createStore, del, delMany, get, keys, setMany } from "idb-keyval";
 import { controls } from "../controls";
 
 const SCHEME = "standin:";
+// Making or reading a blob is a trip to another process, however few its bytes, so open files are
+// buffered as a phone's are.
+const BUFFER_BYTES = 2_000_000;
 const disk = createStore("dev.files", "files");
 
 export const isStandInUri = (uri) => Boolean(uri?.startsWith(SCHEME));
@@ -24,27 +27,45 @@ const asFolder = (uri) => uri.replace(/\/?$/, "/");
 const urisUnder = async (uri) => (await keys(disk)).filter((key) => key.startsWith(asFolder(uri)));
 const isFile = async (uri) => (await get(uri, disk)) !== undefined;
 
+async function openReader(uri) {
+  const blob = await readBlob(uri);
+  let buffer = { from: 0, to: 0, bytes: new Uint8Array(0) };
+  return {
+    size: blob.size,
+    async read(start, length) {
+      if (start < buffer.from || start + length > buffer.to) {
+        const to = start + Math.max(length, BUFFER_BYTES);
+        buffer = { from: start, to, bytes: await bytesOf(blob.slice(start, to)) };
+      }
+      return buffer.bytes.slice(start - buffer.from, start - buffer.from + length);
+    },
+    close: async () => {},
+  };
+}
+
+async function openWriter(uri) {
+  const [blobs, buffer] = [[], []];
+  let buffered = 0;
+  return {
+    async write(bytes) {
+      buffer.push(bytes.slice());
+      buffered += bytes.length;
+      if (buffered < BUFFER_BYTES) return;
+      blobs.push(new Blob(buffer.splice(0)));
+      buffered = 0;
+    },
+    close: () => writeBlobs([[uri, new Blob([...blobs, ...buffer])]]),
+  };
+}
+
 export const files = {
   documentUri: (path) => `${SCHEME}/documents/${path}`,
   cacheUri: (path) => `${SCHEME}/cache/${path}`,
   exists: async (uri) => (await isFile(uri)) || (await urisUnder(uri)).length > 0,
   read: async (uri) => bytesOf(await readBlob(uri)),
   write: (uri, bytes) => writeBlobs([[uri, new Blob([bytes])]]),
-  async openReader(uri) {
-    const blob = await readBlob(uri);
-    return {
-      size: blob.size,
-      read: (start, length) => bytesOf(blob.slice(start, start + length)),
-      close: async () => {},
-    };
-  },
-  async openWriter(uri) {
-    const parts = [];
-    return {
-      write: async (bytes) => void parts.push(new Blob([bytes])),
-      close: () => writeBlobs([[uri, new Blob(parts)]]),
-    };
-  },
+  openReader,
+  openWriter,
   async move(fromUri, toUri) {
     await writeBlobs([[toUri, await readBlob(fromUri)]]);
     await del(fromUri, disk);
