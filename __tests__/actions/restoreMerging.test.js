@@ -36,6 +36,10 @@ test("on a clash the phone's fields stay, its empty ones are filled, and tags ar
 test.each([
   ["<p>Rain.</p>", "<p>Soup.</p>", "<p>Rain.</p><p><br></p><p>Soup.</p>"],
   ["<p>Rain. <b>Soup.</b></p>", "<p>Soup.</p>", "<p>Rain. <b>Soup.</b></p>"],
+  ["<p>So unhappy</p>", "<p>happy</p>", "<p>So unhappy</p><p><br></p><p>happy</p>"],
+  ["<p>Ran 15</p>", "<p>Ran 1</p>", "<p>Ran 15</p><p><br></p><p>Ran 1</p>"],
+  ["<p>Soup, then bed</p>", "<p>Soup</p>", "<p>Soup, then bed</p>"],
+  ["<p>今日は雨でした</p>", "<p>今日は雨</p>", "<p>今日は雨でした</p>"],
   ["<p><br></p>", "<p>Soup.</p>", "<p>Soup.</p>"],
   ["<p>Rain.</p>", "", "<p>Rain.</p>"],
 ])("the note %s with the file's %s is %s", async (mine, theirs, noteHtml) => {
@@ -129,4 +133,20 @@ test("events pair once by title and start, and joined notes can come back again"
     new Set([{ ...morning, note: `${first}\n\n${second}` }, evening]),
   );
   expect((await merged({}, journal)).events).toEqual(journal.events);
+});
+
+test("of two events that look alike, the one at the same time is the phone's", async () => {
+  const dentist = (time) => anEvent("Dentist", DATE, { allDay: false, time });
+  const { events } = await merged(
+    { events: [dentist("17:00")] },
+    { events: [dentist("09:00"), dentist("17:00")] },
+  );
+  expect(events.map(({ time }) => time).sort()).toEqual(["09:00", "17:00"]);
+});
+
+test("a habit that was begun anew pairs with the file's current one, not its archived namesake", async () => {
+  const retired = aHabit("Run", { archived: true, pauses: [{ from: DATE, to: null }] });
+  const mine = aHabit("Run");
+  const { habits } = await merged({ habits: [mine] }, { habits: [retired, aHabit("Run")] });
+  expect(habits).toEqual([mine, retired]);
 });

@@ -7,13 +7,17 @@ import { textOfNote } from "../../notes/text";
 // An imported note's time can depend on where the phone is, and must not make it another note.
 const IMPORTED_TIME = /^\d\d:\d\d · /gm;
 
-const spaced = (text) => text.replace(IMPORTED_TIME, "").replace(/\s+/g, " ").trim();
+const WORD_OR_SIGN = /[\p{Ll}\p{Lu}\d]+|\S/gu;
+
+/** Notes are compared word by word, so that "happy" is not found in "unhappy". */
+const wordsOf = (text) => text.replace(IMPORTED_TIME, "").match(WORD_OR_SIGN)?.join(" ");
 
 function joinNotes(mine, theirs, gap, textOf = String) {
   if (mine === theirs) return mine;
-  const kept = spaced(textOf(mine));
-  if (kept.includes(spaced(textOf(theirs)))) return mine;
-  return kept === "" ? theirs : mine + gap + theirs;
+  const [kept, offered] = [mine, theirs].map((note) => wordsOf(textOf(note)));
+  if (!offered) return mine;
+  if (!kept) return theirs;
+  return ` ${kept} `.includes(` ${offered} `) ? mine : mine + gap + theirs;
 }
 
 const joinEntries = (mine, theirs) => ({

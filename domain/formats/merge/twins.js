@@ -15,22 +15,32 @@ const byIdOr = (keyOf) => (mine) => {
   return (record) => withId(record) ?? withKey(record);
 };
 
-/** Two of these may look alike, as two visits to the dentist in a day do, so each pairs once. */
-const onceByIdOr = (keyOf) => (mine, theirs) => {
-  const [withId, namesakeInFile] = [by(idOf)(mine), by(idOf)(theirs)];
-  const unpaired = new Map();
-  for (const record of mine.filter((one) => !namesakeInFile(one))) {
-    if (!unpaired.has(keyOf(record))) unpaired.set(keyOf(record), []);
-    unpaired.get(keyOf(record)).push(record);
-  }
-  return (record) => withId(record) ?? unpaired.get(keyOf(record))?.shift();
-};
+/**
+ * Two of these may look alike, as two visits to the dentist in a day do, so each pairs once. All
+ * that can pair by id do so first, then by each key in turn.
+ */
+const onceByIdOr =
+  (...keysOf) =>
+  (mine, theirs) => {
+    const [twins, unpaired] = [new Map(), new Set(mine)];
+    for (const keyOf of [idOf, ...keysOf]) {
+      const alike = new Map(mine.map((record) => [keyOf(record), []]));
+      for (const record of unpaired) alike.get(keyOf(record)).push(record);
+      for (const record of theirs.filter(({ id }) => !twins.has(id))) {
+        const twin = alike.get(keyOf(record))?.shift();
+        if (unpaired.delete(twin)) twins.set(record.id, twin);
+      }
+    }
+    return ({ id }) => twins.get(id);
+  };
+
+const titleAndDayOf = ({ title, startDate }) => `${startDate} ${foldCase(title)}`;
 
 export const TWIN_FINDERS = {
   tags: byIdOr(foldedNameOf),
   locations: byIdOr(({ name, lat, lng }) => `${lat} ${lng} ${foldCase(name)}`),
-  habits: onceByIdOr(foldedNameOf),
-  events: onceByIdOr(({ title, startDate }) => `${startDate} ${foldCase(title)}`),
+  habits: onceByIdOr((habit) => `${habit.archived} ${foldedNameOf(habit)}`, foldedNameOf),
+  events: onceByIdOr((event) => `${event.time} ${titleAndDayOf(event)}`, titleAndDayOf),
   // An entry or a check-in never moves, so its day settles which it is.
   entries: by(dateOf),
   checkIns: by(habitDayOf),
