@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { tagDay, tagDayByName } from "../actions/tags";
 import { tagNamed, tagsMatching } from "../domain/tags/names";
 import { problemWithTagName } from "../domain/tags/schema";
@@ -25,6 +25,18 @@ export function useTagPicker({ date, tagIds }, tags) {
   );
   const name = tidyName(text);
   const error = name === "" ? undefined : problemWithTagName(name);
+  const namesake = tagNamed(tags, name);
+
+  async function addTyped() {
+    if (name === "" || error) return;
+    setText("");
+    const { ok } = await perform(tagDayByName, date, name);
+    if (!ok) setText((next) => next || text);
+  }
+
+  // Closing keeps a name that was typed. Part of another tag's name was only a search.
+  const leave = useEffectEvent(() => (namesake || matches.length === 0) && addTyped());
+  useEffect(() => () => void leave(), []);
 
   return {
     text,
@@ -32,13 +44,11 @@ export function useTagPicker({ date, tagIds }, tags) {
     error,
     offered,
     hiddenCount: matches.length - offered.length,
-    newName: name !== "" && !error && !tagNamed(tags, name) ? name : null,
-    toggle: (id) => perform(tagDay, date, id, !tagIds.includes(id)),
-    async addTyped() {
-      if (name === "" || error) return;
-      setText("");
-      const { ok } = await perform(tagDayByName, date, name);
-      if (!ok) setText((next) => next || text);
+    newName: name !== "" && !error && !namesake ? name : null,
+    toggle(id) {
+      if (id === namesake?.id) setText("");
+      perform(tagDay, date, id, !tagIds.includes(id));
     },
+    addTyped,
   };
 }

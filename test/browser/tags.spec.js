@@ -37,6 +37,24 @@ test("the sheet offers the most used first, finds, and creates as you type", asy
   await expect(app.button("swim")).toBeVisible();
 });
 
+test("Done keeps a whole name that was typed, but not a search", async ({ app, page }) => {
+  await app.start({ records, path: "/entry/2027-01-04" });
+  async function typeAndClose(text, pressed) {
+    await app.button("Tag").click();
+    await app.textbox("Find or create a tag").fill(text);
+    if (pressed) await page.getByRole("checkbox", { name: pressed }).click();
+    await app.button("Done").click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+  }
+  await typeAndClose("work", "work");
+  await typeAndClose("fam");
+  await typeAndClose("été");
+  await typeAndClose("swim");
+
+  await expect(app.button("swim")).toBeVisible();
+  await expect(app.button(/^(work|fam|family|Été|swim)$/)).toHaveText(["Été", "swim"]);
+});
+
 test("Manage tags renames, recolours, merges and deletes", async ({ app, page }) => {
   await app.start({ records, path: "/settings/tags" });
   await app.button("work 3 days").click();
