@@ -75,9 +75,10 @@ export function forgetTypedNote(journal, date) {
   return () => note && amend(journal, date, note);
 }
 
-/** Adds the prompt as a heading, under the text that is there. */
-export async function addPrompt(journal, date, prompt) {
+/** Adds the prompt as a heading, under the text that is there. `onShown` waits for no write. */
+export async function addPrompt(journal, date, prompt, onShown) {
   typeNote(journal, date, withPrompt(await readNote(journal, date), prompt));
+  onShown?.();
   await editEntry(journal, date, { promptId: prompt.id });
 }
 

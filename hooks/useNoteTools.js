@@ -17,10 +17,7 @@ export function useNoteTools(date, { startsFocused = false } = {}) {
   }
 
   const insertPrompt = useCallback(
-    async (prompt) => {
-      await perform(addPrompt, date, prompt);
-      setFocusTurn((turn) => turn + 1);
-    },
+    (prompt) => perform(addPrompt, date, prompt, () => setFocusTurn((turn) => turn + 1)),
     [perform, date],
   );
 

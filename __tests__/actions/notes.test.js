@@ -107,6 +107,16 @@ test("a prompt goes under words that are not stored yet, and a double tap adds i
   });
 });
 
+test("a prompt is ready to be answered before anything is written", async () => {
+  const journal = await open();
+  const events = [];
+  journal.database.onChange(() => events.push("written"));
+  const prompt = { id: "quick-1", kind: "quick", text: "Tea?" };
+  await addPrompt(journal, TODAY, prompt, () => events.push("shown"));
+
+  expect(events.slice(0, 2)).toEqual(["shown", "written"]);
+});
+
 describe("deleting an entry", () => {
   const [walk, work, home] = [aHabit("Walk"), aTag("work"), aLocation("Home")];
   const photos = [aPhoto(YESTERDAY), aPhoto(TODAY), aPhoto(TODAY)];
