@@ -20,7 +20,9 @@ export function useSearch(linkedFilters) {
   const today = useToday();
   const rows = { start: Math.max(0, page - 2) * PAGE, end: (page + 3) * PAGE };
   const choices = useLiveQuery(filterChoicesQuery);
-  const results = useLastRead(useLiveQuery(searchQuery(filters, { today, weekStart }, rows)));
+  // The space after a word asks nothing new.
+  const asked = { ...filters, text: filters.text.trim() };
+  const results = useLastRead(useLiveQuery(searchQuery(asked, { today, weekStart }, rows)));
 
   return {
     filters,

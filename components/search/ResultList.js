@@ -7,7 +7,7 @@ import { Card, useColumnPadding } from "../ui";
 import { ActiveFilters } from "./ActiveFilters";
 import { NoResults } from "./NoResults";
 import { ResultsSummary } from "./ResultsSummary";
-import { Snippet } from "./Snippet";
+import { Snippet, SoughtText } from "./Snippet";
 
 const CARD_HEIGHT = 160;
 const WHILE_FLUNG = { minimumViewTime: 0 };
@@ -40,7 +40,11 @@ export const ResultList = memo(function ResultList({
       role="group"
       aria-label="Results"
       data={days}
-      renderItem={({ item }) => <Result preview={previews.get(item)} typed={filters.text} />}
+      renderItem={({ item }) => (
+        <SoughtText value={filters.text}>
+          <Result preview={previews.get(item)} />
+        </SoughtText>
+      )}
       ListHeaderComponent={
         <View style={styles.row}>
           <ActiveFilters active={active} onChange={onChange} />
@@ -63,20 +67,22 @@ export const ResultList = memo(function ResultList({
   );
 });
 
-function Result({ preview, typed }) {
+const areAlike = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+const Result = memo(function Result({ preview }) {
   return (
     <View style={styles.row}>
       {preview ? (
         <DayCard
           preview={preview}
-          snippet={preview.noteText && <Snippet noteText={preview.noteText} typed={typed} />}
+          snippet={preview.noteText && <Snippet noteText={preview.noteText} />}
         />
       ) : (
         <Card style={styles.unread} />
       )}
     </View>
   );
-}
+}, areAlike);
 
 const styles = StyleSheet.create({
   row: { gap: space.md, paddingBottom: space.md },

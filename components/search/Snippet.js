@@ -1,13 +1,17 @@
+import { createContext, use } from "react";
 import { Text } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { faded, font } from "../../design";
 import { wordsOf } from "../../domain/search/filters";
 import { snippetOf } from "../../domain/search/snippet";
 
+/** What was typed. It goes past the cards, so that a key redraws only their marks. */
+export const SoughtText = createContext("");
+
 /** A stretch of a note with its matches marked, to go inside a Text. */
-export function Snippet({ noteText, typed }) {
+export function Snippet({ noteText }) {
   const styles = useStyles();
-  return snippetOf(noteText, wordsOf(typed)).map(({ text, isMatch }, index) =>
+  return snippetOf(noteText, wordsOf(use(SoughtText))).map(({ text, isMatch }, index) =>
     isMatch ? (
       <Text key={index} style={styles.match}>
         {text}
