@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import SwitchCamera from "lucide-react-native/icons/switch-camera";
 import Zap from "lucide-react-native/icons/zap";
@@ -6,8 +5,8 @@ import ZapOff from "lucide-react-native/icons/zap-off";
 import { StyleSheet, View } from "react-native";
 import { useDateFormats, usePorts, useToday } from "../../context/journal";
 import { THEMES, radius, space } from "../../design";
-import { isDate } from "../../domain/days";
 import { useCamera } from "../../hooks/useCamera";
+import { useEditedEntry } from "../../hooks/useEditedEntry";
 import { Button, EmptyNotice, NotFoundPage, Page, PageHeader, RoundButton, Touchable } from "../ui";
 import { Darkroom } from "./Darkroom";
 
@@ -17,8 +16,9 @@ const TROUBLES = {
 };
 
 export function CameraPage() {
-  const { date } = useLocalSearchParams();
-  return isDate(date) ? <Camera date={date} /> : <NotFoundPage />;
+  const entry = useEditedEntry();
+  if (!entry) return entry === null && <NotFoundPage />;
+  return <Camera date={entry.date} />;
 }
 
 function Camera({ date }) {
