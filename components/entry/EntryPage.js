@@ -41,7 +41,7 @@ function EntryEditor({ entry }) {
       <NoteCard date={date} scrollRef={scrollRef} />
       <EntryPhotos date={date} />
       <TagField entry={entry} />
-      <PlaceField date={date} />
+      <PlaceField date={date} locationId={entry.locationId} />
       {canErase && (
         <Button
           kind="quietDanger"

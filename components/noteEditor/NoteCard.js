@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import Expand from "lucide-react-native/icons/maximize-2";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { Keyboard } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { themedStyles, useAppearance } from "../../context/appearance";
@@ -17,7 +17,7 @@ import { LEAST_HEIGHT } from "./pageStyle";
 const SHARE_ABOVE_KEYBOARD = 0.33;
 
 /** The Entry Editor's note. When its keyboard rises, it moves to the top of `scrollRef`. */
-export function NoteCard({ date, scrollRef }) {
+export const NoteCard = memo(function NoteCard({ date, scrollRef }) {
   const styles = useStyles();
   const { colors } = useAppearance();
   const { height } = useSafeAreaFrame();
@@ -60,7 +60,7 @@ export function NoteCard({ date, scrollRef }) {
       />
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { gap: 0, overflow: "hidden", padding: 0 },

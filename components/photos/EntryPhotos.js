@@ -1,5 +1,6 @@
 import Camera from "lucide-react-native/icons/camera";
 import Picture from "lucide-react-native/icons/image";
+import { memo } from "react";
 import { View } from "react-native";
 import { themedStyles, usePageWidths } from "../../context/appearance";
 import { radius, space } from "../../design";
@@ -14,7 +15,7 @@ import { squaresAcross } from "./squares";
 const TILES = { fewest: 4, about: 88, gap: space.sm };
 
 /** The editor's photos, followed by the two ways to add more. */
-export function EntryPhotos({ date }) {
+export const EntryPhotos = memo(function EntryPhotos({ date }) {
   const styles = useStyles();
   const photos = useLiveQuery(photosQuery(rangeOfDate(date)));
   const { progress, openCamera, openLibrary } = useAddPhotos(date);
@@ -33,7 +34,7 @@ export function EntryPhotos({ date }) {
       {progress && <Progress {...progress} />}
     </View>
   );
-}
+});
 
 function SourceTile({ icon, title, side, ...rest }) {
   return (

@@ -1,15 +1,13 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { placeName } from "../../domain/places/place";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePlace } from "../../hooks/usePlace";
-import { entryQuery } from "../../storage/entries";
 import { Chip, Chips } from "../ui";
 import { PlaceSheet } from "./PlaceSheet";
 
 /** The editor's chip for the day's place. */
-export function PlaceField({ date }) {
-  const place = usePlace(useLiveQuery(entryQuery(date))?.locationId);
+export const PlaceField = memo(function PlaceField({ date, locationId }) {
+  const place = usePlace(locationId);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Chips>
@@ -22,4 +20,4 @@ export function PlaceField({ date }) {
       {isOpen && <PlaceSheet date={date} current={place} onClose={() => setIsOpen(false)} />}
     </Chips>
   );
-}
+});

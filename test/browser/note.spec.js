@@ -61,6 +61,19 @@ test("the two editors hand the newest words back and forth", async ({ app, page 
   expect(await notes(app)).toEqual(draft("One two three"));
 });
 
+test("a note that was wiped by a slip comes back with undo", async ({ app, page }) => {
+  const entries = [anEntry(TODAY, { noteHtml: "<p>One</p><p>Two</p>", status: "draft" })];
+  await app.start({ records: { entries } });
+  await app.button("Write").click();
+  await expect(app.note()).toContainText("Two");
+  await app.note().press("ControlOrMeta+a");
+  await page.keyboard.press("Backspace");
+  await expect.poll(() => notes(app)).toEqual(draft(""));
+
+  await page.keyboard.press("ControlOrMeta+z");
+  await expect.poll(() => notes(app)).toEqual(draft("One\nTwo"));
+});
+
 test("on a full disk the words stay, also after Back, until there is room", async ({
   app,
   page,
