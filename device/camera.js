@@ -1,7 +1,9 @@
 import { Camera, CameraView } from "expo-camera";
+import { obtainPermission } from "./permissions";
 
 export const camera = {
-  requestAccess: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  requestAccess: () =>
+    obtainPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
 };
 
 /** Wrapped, so that the camera's library loads when it is first drawn and not at start. */
