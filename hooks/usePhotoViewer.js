@@ -1,9 +1,10 @@
-import { useLocalSearchParams } from "expo-router";
-import { useRef, useState } from "react";
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { useCallback, useRef, useState } from "react";
 import { removePhoto } from "../actions/photos";
 import { confirm } from "../context/overlays";
 import { albumQuery } from "../storage/photos";
 import { goBack } from "./navigation";
+import { useLastRead } from "./useLastRead";
 import { useLiveQuery } from "./useLiveQuery";
 import { usePerform } from "./usePerform";
 
@@ -14,15 +15,19 @@ export function usePhotoViewer() {
   const [shownId, setShownId] = useState(useLocalSearchParams().id);
   const galleryRef = useRef(null);
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const [isRemoving, setIsRemoving] = useState(false);
   const index = photos?.findIndex(({ id }) => id === shownId);
   const photo = photos?.[index];
   const show = (next) => setShownId(photos[next].id);
 
+  // The view closes with its photo, whether that was removed here or over on its day.
+  const wasShown = useLastRead(photo) !== undefined;
+  const isGone = wasShown && index === -1;
+  useFocusEffect(useCallback(() => void (isGone && goBack()), [isGone]));
+
   return {
     stage: { galleryRef, photos, index, isEnlarged, onIndexChange: show },
     photo,
-    isUnknown: index === -1 && !isRemoving,
+    isUnknown: index === -1 && !wasShown,
     toggleZoom: () => setIsEnlarged(!isEnlarged),
     step(by) {
       setIsEnlarged(false);
@@ -38,10 +43,7 @@ export function usePhotoViewer() {
         action: "Remove",
         danger: true,
       });
-      if (!agreed) return;
-      setIsRemoving(true);
-      if ((await perform(removePhoto, photo)).ok) goBack();
-      else setIsRemoving(false);
+      if (agreed) await perform(removePhoto, photo);
     },
   };
 }

@@ -92,7 +92,7 @@ test("a photo from the camera is enough to save, and removing it leaves no file"
   await app.button("Remove").click();
   await expect(app.button("Save")).toBeDisabled();
   await expect(thumbnails(page)).toHaveCount(0);
-  expect(await filesOnPhone(page)).toEqual({ photos: [], cache: [] });
+  await expect.poll(() => filesOnPhone(page)).toEqual({ photos: [], cache: [] });
 });
 
 test("the album leads to a photo, which swipes, zooms and opens its day", async ({ app, page }) => {
@@ -124,6 +124,14 @@ test("the album leads to a photo, which swipes, zooms and opens its day", async 
   await expect(page.getByText("This photo is not on this phone.")).toBeInViewport();
   await app.button("Open day").click();
   await expect(page).toHaveURL(/\/day\/2026-12-24/);
+
+  await thumbnails(page).click();
+  await app.button("Remove photo").click();
+  await app.button("Remove").click();
+  await expect(page).toHaveURL(/\/day\/2026-12-24/);
+  await app.button("Back").click();
+  await expect(app.heading("Photos")).toBeVisible();
+  await expect(thumbnails(page)).toHaveCount(2);
 });
 
 test("the album shows each removal on the way back, down to its empty state", async ({
