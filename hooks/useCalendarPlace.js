@@ -34,6 +34,7 @@ export function useCalendarPlace() {
     day,
     period,
     isAway: !isWithin(period, today) || (view === "timeline" && top !== null),
+    isAhead: day > today,
     timeline: { moves, top, onPass: setPassedDay },
     goTo,
     pointAt: setChosenDay,

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import Images from "lucide-react-native/icons/images";
 import Forward from "lucide-react-native/icons/redo-2";
+import Backward from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TARGET, space } from "../../design";
@@ -63,7 +64,7 @@ export function CalendarPage() {
       {isAway && (
         <Chip
           filled
-          icon={Forward}
+          icon={place.isAhead ? Backward : Forward}
           title="Return to today"
           onPress={place.returnToToday}
           style={styles.back}
