@@ -111,6 +111,8 @@ test("Delete asks first, and leaves the day's check-ins", async ({ app, page }) 
 test("a day that does not exist, or has not come, has no editor", async ({ app }) => {
   await app.start({ records: {}, path: "/entry/2027-02-30" });
   await expect(app.heading("Nothing here")).toBeVisible();
-  await app.restart("/note/2027-01-13");
-  await expect(app.heading("Nothing here")).toBeVisible();
+  for (const screen of ["note", "camera"]) {
+    await app.restart(`/${screen}/2027-01-13`);
+    await expect(app.heading("Nothing here")).toBeVisible();
+  }
 });
