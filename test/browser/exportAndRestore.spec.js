@@ -48,7 +48,7 @@ test("a newer file and a cut-off one change nothing; a sound one previews, then 
   const text = JSON.stringify(file);
   await app.start({ records: { entries: [anEntry("2027-01-11", { rating: 9 })] } });
   await app.button("Settings").click();
-  await page.getByRole("button", { name: /^Restore/ }).click();
+  await app.button("Import or restore").click();
 
   await chooseFile(page, aJsonFile(JSON.stringify({ ...file, version: 2 })));
   await expect(page.getByRole("alert")).toContainText("Update the app");
@@ -82,7 +82,7 @@ test("the archive saved before deleting comes back from onboarding, with its pho
   await app.textbox("Type DELETE to confirm").fill("DELETE");
   await app.button("Delete all data").click();
 
-  await app.button("Restore").click();
+  await app.button("Import").click();
   await chooseFile(page, archive);
   await expect(page.getByText("21 days", { exact: true })).toBeVisible();
   await app.button("Restore").click();

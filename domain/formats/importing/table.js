@@ -10,6 +10,8 @@ const DELIMITERS = [", ", ",", "; ", ";", "\t"];
 const HEADER_WITHIN = 8192;
 const CHUNK = 65_536;
 const LONGEST_ROW = 4_000_000;
+// In one chunk. The parser searches the rest of the row again for each.
+const MOST_STRAY_QUOTES = 5000;
 
 const withPlainLineEnds = (text) => text.replace(/\r\n?/g, "\n");
 const rowLabel = (index) => `Row ${withThousands(index + 1)}`;
@@ -50,9 +52,12 @@ function eachRow(text, delimiter, report, visit) {
   async function takeChunk({ data, errors, meta }) {
     taken += CHUNK;
     // A stray quote inside one line is harmless. One that runs on swallows the rows below it.
-    const runaway = errors.find(
-      ({ code, row }) => code === "MissingQuotes" || data[row]?.some((cell) => cell.includes("\n")),
-    );
+    const runaway =
+      errors[MOST_STRAY_QUOTES] ??
+      errors.find(
+        ({ code, row }) =>
+          code === "MissingQuotes" || data[row]?.some((cell) => cell.includes("\n")),
+      );
     if (runaway || taken - meta.cursor > LONGEST_ROW) {
       const label = rowLabel(rows + (runaway?.row ?? data.length));
       throw faultIn(label, "is cut off, or has a quotation mark that is never closed");

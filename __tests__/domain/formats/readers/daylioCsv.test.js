@@ -113,6 +113,7 @@ test.each([
     "Row 3 is cut off",
   ],
   ["has lost a closing quote", DAYLIO_CSV.replace('Long one"', "Long one"), "Row 2 is cut off"],
+  ["is all stray quotes", aDaylioCsv(`"${'a"'.repeat(400_000)}`), "a quotation mark"],
   ["has no row with a date", aDaylioCsv("soon,,,,good,,,"), "Row 2: the date is missing"],
   ["has too many rows", DAYLIO_CSV + "\n".repeat(500_000), "500,000 rows"],
 ])("a file that %s is refused", async (_, content, cause) => {
