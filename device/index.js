@@ -9,6 +9,7 @@ import { clock } from "./clock";
 import { crypto } from "./crypto";
 import { documentPicker, shareSheet } from "./documents";
 import { files } from "./files";
+import { focus } from "./focus";
 import { haptics } from "./haptics";
 import { imageCache } from "./imageCache";
 import { images } from "./images";
@@ -36,6 +37,7 @@ export const devicePorts = {
   DatePicker,
   documentPicker,
   files,
+  focus,
   haptics,
   Image,
   imageCache,

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/appearance";
 import { radius, space } from "../../design";
 import { Button, ButtonPair } from "./Button";
-import { Overlay } from "./Overlay";
+import { Overlay, OverlayTitle } from "./Overlay";
 import { Text } from "./Text";
 
 /** A question in the middle of the screen, shown while mounted. `action` is a Button's props. */
@@ -27,9 +27,7 @@ export function Dialog({ title, message, action, dismissal = "Cancel", onClose, 
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
-            <Text variant="section" role="heading" aria-level={2}>
-              {title}
-            </Text>
+            <OverlayTitle>{title}</OverlayTitle>
             {message && (
               <Text tone="second" style={styles.message}>
                 {message}

@@ -3,6 +3,8 @@ import { useEffect, useId } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { stackOverlay, useOverlays } from "../../context/overlays";
 import { useBackButton } from "../../hooks/useBackButton";
+import { useBorrowedFocus } from "../../hooks/useBorrowedFocus";
+import { Text } from "./Text";
 
 /**
  * Draws above every screen while it is mounted, but inside the tree and so under the lock.
@@ -31,6 +33,15 @@ export function Overlay({ label, role = "dialog", onClose, children }) {
         {children}
       </View>
     </Portal>
+  );
+}
+
+/** An overlay's heading, where a screen reader and a keyboard begin. */
+export function OverlayTitle({ children }) {
+  return (
+    <Text ref={useBorrowedFocus()} variant="section" role="heading" aria-level={2} tabIndex={-1}>
+      {children}
+    </Text>
   );
 }
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/appearance";
 import { motion, radius, space } from "../../design";
 import { Button } from "./Button";
-import { Overlay } from "./Overlay";
+import { Overlay, OverlayTitle } from "./Overlay";
 import { useColumnPadding } from "./Page";
 import { Text } from "./Text";
 
@@ -57,9 +57,7 @@ export function Sheet({ title, subtitle, tall, onClose, children }) {
           <View>
             <View style={styles.header}>
               <View style={styles.titles}>
-                <Text variant="section" role="heading" aria-level={2}>
-                  {title}
-                </Text>
+                <OverlayTitle>{title}</OverlayTitle>
                 {subtitle && (
                   <Text variant="caption" tone="muted">
                     {subtitle}

@@ -1,13 +1,23 @@
+import { useRef } from "react";
 import { Pressable, StyleSheet } from "react-native";
+import { notePress } from "../../hooks/useBorrowedFocus";
 
 /** Anything that can be pressed. Its spoken name is `label`, or else the words inside it. */
 export function Touchable({ label, role = "button", disabled, onPress, style, ...rest }) {
+  const view = useRef(null);
+
+  function press() {
+    notePress(view.current);
+    onPress();
+  }
+
   return (
     <Pressable
+      ref={view}
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

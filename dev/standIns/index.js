@@ -9,6 +9,7 @@ import { createDevPhotoStore } from "../photoStore";
 import { Viewfinder, camera } from "./camera";
 import { documentPicker, shareSheet } from "./documents";
 import { files } from "./files";
+import { focus } from "./focus";
 import { Image } from "./Image";
 import { images } from "./images";
 import { appSwitcher, biometrics } from "./lock";
@@ -32,6 +33,7 @@ export const browserPorts = {
   DatePicker,
   documentPicker,
   files,
+  focus,
   haptics,
   Image,
   imageCache,

@@ -1,6 +1,5 @@
-import { readdirSync } from "node:fs";
-import { join } from "node:path";
 import { aHabit, anEntry } from "../records";
+import { everyLink } from "../routes";
 import { expect, test } from "./fixtures";
 import { firstReminder, stayAway, turnLockOn, typePin } from "./lockDriver";
 
@@ -11,10 +10,7 @@ const records = {
   entries: [anEntry(TODAY, { rating: 3, noteHtml: "<p>A secret</p>" })],
 };
 
-const EVERY_LINK = readdirSync(join(__dirname, "../../app"), { recursive: true })
-  .filter((file) => file.endsWith(".js") && !file.endsWith("_layout.js"))
-  .map((file) => `/${file.replace(/\(\w+\)\/|\/?index\.js$|\.js$/g, "")}`)
-  .map((route) => route.replace("[date]", TODAY).replace(/\[\w+\]/g, therapy.id));
+const EVERY_LINK = everyLink(TODAY, () => therapy.id);
 
 /** The lock screen is all that can be seen, and all that a screen reader is given. */
 async function expectLocked(page) {
