@@ -8,6 +8,8 @@ import { useCalendarWords } from "./useCalendarWords";
 import { useLiveQuery } from "./useLiveQuery";
 
 const GRAINS = { week: ["day"], month: ["day"], year: ["week", "month"], all: ["month", "year"] };
+// By month, the whole of a journal younger than this would be a lone dot or two.
+const YOUNG_DAYS = 60;
 
 /** A period's `points` at the chosen `grain`, and the `marks` of a chosen tag or habit on them. */
 export function useTrend({ unit, range, span, moodDays, histories }) {
@@ -15,7 +17,8 @@ export function useTrend({ unit, range, span, moodDays, histories }) {
   const tags = useLiveQuery(tagsQuery);
   const [chosenGrains, setChosenGrains] = useState({ year: "month" });
   const [markedKey, mark] = useState(null);
-  const grain = chosenGrains[unit] ?? GRAINS[unit][0];
+  const grains = unit === "all" && span.to - span.from < YOUNG_DAYS ? ["day"] : GRAINS[unit];
+  const grain = grains.find((one) => one === chosenGrains[unit]) ?? grains[0];
 
   const { points, ticks } = useMemo(() => {
     const drawn =
@@ -42,7 +45,7 @@ export function useTrend({ unit, range, span, moodDays, histories }) {
     marks,
     tags,
     grain,
-    grains: GRAINS[unit],
+    grains,
     setGrain: (next) => setChosenGrains({ ...chosenGrains, [unit]: next }),
     mark,
   };

@@ -2,6 +2,7 @@ import { partsOf, weekdayOf } from "../days";
 import { periodsIn } from "../periods";
 
 const MOST_TICKS = 6;
+const MOST_DATE_TICKS = 4;
 const MONTHS_BEFORE_YEARS = 24;
 
 /** The labels under a trend's points, as `{ index, text }`. */
@@ -25,9 +26,12 @@ export function ticksOf(points, unit, grain, formats) {
       each((day) => partsOf(day).dayOfMonth),
     );
   if (unit === "year") return starts("month", formats.monthInitial);
+  if (grain === "day") return atMost(MOST_DATE_TICKS, each(formats.short));
   const isLong = grain === "year" || points.length > MONTHS_BEFORE_YEARS;
   const ticks = isLong ? starts("year", yearOfDay) : each(formats.monthShort);
-  return everyNth(Math.ceil(ticks.length / MOST_TICKS), ticks);
+  return atMost(MOST_TICKS, ticks);
 }
 
 const everyNth = (nth, ticks) => ticks.filter((_, index) => index % nth === 0);
+
+const atMost = (most, ticks) => everyNth(Math.ceil(ticks.length / most), ticks);
