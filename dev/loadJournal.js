@@ -1,11 +1,13 @@
+import { turnBackupOn } from "../actions/backup";
 import { checkExport } from "../domain/formats/checkExport";
 import { RECORD_TABLES, putRecords } from "../storage/records";
 
 /**
  * Replaces the journal with an export, and marks onboarding done. `writePictures(photos)` runs
- * once the export has passed its checks.
+ * once the export has passed its checks. Unlike a restore, it can turn photo backup on.
  */
-export async function loadJournal({ database, settings }, exported, writePictures) {
+export async function loadJournal(journal, exported, writePictures) {
+  const { database, settings } = journal;
   const records = await checkExport(exported);
   await database.write(async (tx) => {
     for (const table of ["entryTags", ...RECORD_TABLES]) {
@@ -16,4 +18,5 @@ export async function loadJournal({ database, settings }, exported, writePicture
     await putRecords(tx, records);
   });
   await settings.update({ ...records.settings, onboarded: true });
+  if (exported.settings?.photoBackup) await turnBackupOn(journal);
 }
