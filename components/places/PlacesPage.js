@@ -25,7 +25,7 @@ export function PlacesPage() {
   const count = hasPlaces && counted(places.length, "place");
 
   return (
-    <Page header={<PageHeader back title="Places" subtitle={count} />}>
+    <Page header={<PageHeader back title="Manage places" subtitle={count} />}>
       {hasPlaces && (
         <SearchableRows noun="place" items={places} matching={placesMatching} rowOf={rowOf} />
       )}

@@ -34,8 +34,8 @@ export function SettingsPage() {
         />
         {refusedCount > 0 && <NotificationsOffRow />}
         <WeekStartRow />
-        <LinkRow icon={Tag} title="Tags" href="/settings/tags" />
-        <LinkRow icon={MapPin} title="Places" href="/settings/places" />
+        <LinkRow icon={Tag} title="Manage tags" href="/settings/tags" />
+        <LinkRow icon={MapPin} title="Manage places" href="/settings/places" />
       </Rows>
       <LockRows />
       <Rows title="Your data">
