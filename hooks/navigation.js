@@ -1,8 +1,6 @@
 // The places that several screens lead to. On a double tap, `navigate` opens one and `push` two.
 import { router } from "expo-router";
 
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
-
 export const openDay = (date) => router.navigate(`/day/${date}`);
 
 /** With a `promptId`, the editor adds that prompt to the note. */

@@ -1,17 +1,16 @@
-import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { usePorts } from "../context/journal";
 import { useLock } from "../context/lock";
 import { warn } from "../context/toasts";
 import { wallClockAt } from "../domain/zones";
-import { goBack } from "./navigation";
 import { useAddPhotos } from "./useAddPhotos";
+import { useClose } from "./useClose";
 import { useOneAtATime } from "./useOneAtATime";
 
 /** `state` is "asking", "denied", "starting", "broken", "ready" or "saving". */
 export function useCamera(date) {
   const { camera, clock, haptics } = usePorts();
-  const navigation = useNavigation();
+  const close = useClose();
   const isLocked = useLock("isLocked");
   const { add } = useAddPhotos(date);
   const alone = useOneAtATime();
@@ -32,7 +31,7 @@ export function useCamera(date) {
       ({ uri }) => add([{ uri, name: "that photo", takenAt: `${now.date}T${now.time}:00` }]),
       () => warn("The photo could not be taken. Try again."),
     );
-    if (isAdded && navigation.isFocused()) goBack();
+    if (isAdded) close();
     else setState("ready");
   }
 

@@ -1,14 +1,13 @@
-import { useNavigation } from "expo-router";
-import { useRef } from "react";
-import { goBack } from "./navigation";
+import { router, useNavigation } from "expo-router";
+import { useCallback } from "react";
 
 /** Goes back, unless the screen has gone already: after a second tap, or during a slow write. */
 export function useClose() {
   const navigation = useNavigation();
-  const isClosing = useRef(false);
-  return function close() {
-    if (isClosing.current || !navigation.isFocused()) return;
-    isClosing.current = true;
-    goBack();
-  };
+  return useCallback(() => {
+    if (!navigation.isFocused()) return;
+    // `router.back` waits for the next render, and until then the screen still has the focus.
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace("/");
+  }, [navigation]);
 }

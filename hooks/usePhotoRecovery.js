@@ -3,7 +3,7 @@ import { endRecovery, removeOldCopies, startRecovery } from "../actions/photoRec
 import { useJournal, useSetting } from "../context/journal";
 import { confirm } from "../context/overlays";
 import { announce } from "../context/toasts";
-import { goBack } from "./navigation";
+import { useClose } from "./useClose";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useOneAtATime } from "./useOneAtATime";
 import { failureText, usePerform } from "./usePerform";
@@ -51,13 +51,14 @@ export function useRecoveryForm() {
 /** The ways out of a recovery. */
 export function useRecoveryEnd() {
   const perform = usePerform();
+  const close = useClose();
   const alone = useOneAtATime();
 
   const end = (action, question, notice) => () =>
     alone(async () => {
       if ((question && !(await confirm(question))) || !(await perform(action)).ok) return;
       if (notice) announce(notice);
-      goBack();
+      close();
     });
 
   return {

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from "react";
 import { removePhoto } from "../actions/photos";
 import { confirm } from "../context/overlays";
 import { albumQuery } from "../storage/photos";
-import { goBack } from "./navigation";
+import { useClose } from "./useClose";
 import { useLastRead } from "./useLastRead";
 import { useLiveQuery } from "./useLiveQuery";
 import { usePerform } from "./usePerform";
@@ -11,6 +11,7 @@ import { usePerform } from "./usePerform";
 /** Every photo, and the `index` of the one in view, which starts as the route's. */
 export function usePhotoViewer() {
   const perform = usePerform();
+  const close = useClose();
   const photos = useLiveQuery(albumQuery);
   const [shownId, setShownId] = useState(useLocalSearchParams().id);
   const galleryRef = useRef(null);
@@ -22,7 +23,7 @@ export function usePhotoViewer() {
   // The view closes with its photo, whether that was removed here or over on its day.
   const wasShown = useLastRead(photo) !== undefined;
   const isGone = wasShown && index === -1;
-  useFocusEffect(useCallback(() => void (isGone && goBack()), [isGone]));
+  useFocusEffect(useCallback(() => void (isGone && close()), [isGone, close]));
 
   return {
     stage: { galleryRef, photos, index, isEnlarged, onIndexChange: show },

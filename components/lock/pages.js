@@ -2,8 +2,8 @@ import { useState } from "react";
 import { provePin, turnLockOff } from "../../actions/lock";
 import { useJournal, useSetting } from "../../context/journal";
 import { announce } from "../../context/toasts";
-import { goBack } from "../../hooks/navigation";
 import { useBiometricsName } from "../../hooks/useBiometricsName";
+import { useClose } from "../../hooks/useClose";
 import { useNewPin } from "../../hooks/useNewPin";
 import { useSecondsBlocked } from "../../hooks/useSecondsBlocked";
 import { Button, NotFoundPage, Page, PageHeader } from "../ui";
@@ -14,11 +14,12 @@ import { NEW_PIN } from "./PinRecovery";
 export function AppLockPage() {
   // As it was on opening, so that the page holds still while it leaves.
   const [wasOn] = useState(useSetting("lockEnabled"));
-  const newPin = useNewPin("Choose a PIN", goBack);
+  const close = useClose();
+  const newPin = useNewPin("Choose a PIN", close);
   const currentPin = useCurrentPin({
     hint: "This turns App Lock off.",
     action: turnLockOff,
-    onDone: goBack,
+    onDone: close,
   });
   return (
     <Page header={<PageHeader back title="App Lock" />}>
@@ -31,8 +32,9 @@ export function ChangePinPage() {
   const { biometrics } = useJournal().ports;
   const biometricsName = useBiometricsName();
   const [isOwner, setIsOwner] = useState(false);
+  const close = useClose();
   const newPin = useNewPin(NEW_PIN, () => {
-    goBack();
+    close();
     announce("Your PIN is changed.");
   });
   const currentPin = useCurrentPin({

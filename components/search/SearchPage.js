@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
 import { asksNothing, filtersOf } from "../../domain/search/filters";
-import { goBack } from "../../hooks/navigation";
 import { useSearch } from "../../hooks/useSearch";
-import { NotFoundPage, Page, RoundButton, ToggleButton } from "../ui";
+import { BackButton, NotFoundPage, Page, ToggleButton } from "../ui";
 import { FilterBar } from "./FilterBar";
 import { ResultList } from "./ResultList";
 import { SearchBox } from "./SearchBox";
@@ -24,7 +22,7 @@ function Search({ linked }) {
   const header = (
     <>
       <View style={styles.line}>
-        <RoundButton icon={ChevronLeft} label="Back" onPress={goBack} />
+        <BackButton />
         <SearchBox
           text={filters.text}
           autoFocus={asksNothing(linked)}

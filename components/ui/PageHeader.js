@@ -1,15 +1,13 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { TARGET, space } from "../../design";
-import { goBack } from "../../hooks/navigation";
-import { RoundButton } from "./RoundButton";
+import { BackButton } from "./BackButton";
 import { Text } from "./Text";
 
 // From this size of text, a title between buttons would break mid-word. It goes under them.
 const CROWDING_SCALE = 1.5;
 
 /** A tab's big title, or with `back` a pushed screen's smaller one. Children are its buttons. */
-export function PageHeader({ title, subtitle, back, onBack = goBack, children }) {
+export function PageHeader({ title, subtitle, back, onBack, children }) {
   const { fontScale } = useWindowDimensions();
   const isCrowded = Boolean(back && children) && fontScale >= CROWDING_SCALE;
   const titles = (
@@ -30,9 +28,7 @@ export function PageHeader({ title, subtitle, back, onBack = goBack, children })
   return (
     <View>
       <View style={styles.header}>
-        {back && (
-          <RoundButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.back} />
-        )}
+        {back && <BackButton onPress={onBack} style={styles.back} />}
         <View style={styles.titles}>{!isCrowded && titles}</View>
         {children}
       </View>

@@ -1,4 +1,5 @@
 export { AccentField } from "./AccentField";
+export { BackButton } from "./BackButton";
 export { BelowTheFold, useIsPastFirstFrame } from "./BelowTheFold";
 export { Button, ButtonPair } from "./Button";
 export { Card } from "./Card";
