@@ -4,7 +4,7 @@ import { deleteEntry, readEntry } from "../storage/entries";
 import { forgetIfUnnamedAndUnused } from "../storage/locations";
 import { readPhotos } from "../storage/photos";
 import { forgetTypedNote } from "./notes";
-import { discardPhotoFiles } from "./photos";
+import { discardPhotoFiles } from "./photoFiles";
 
 /** Removes all that the day's entry holds. Its check-ins belong to the habits, and stay. */
 export async function eraseEntry(journal, date) {

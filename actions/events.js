@@ -1,6 +1,6 @@
 import { eventFormSchema } from "../domain/events/schema";
 import { accept } from "../domain/refusal";
-import { eventsQuery, putEvents, removeEventRow } from "../storage/events";
+import { deleteEvent, eventsQuery, putEvents } from "../storage/events";
 
 /** Stores a new event, or with an `id` changes that whole series. */
 export async function keepEvent({ database }, form, id) {
@@ -10,6 +10,6 @@ export async function keepEvent({ database }, form, id) {
 
 export function eraseEvent({ database, queries }, id) {
   const without = (events) => events.filter((event) => event.id !== id);
-  const write = database.write((tx) => removeEventRow(tx, id));
+  const write = database.write((tx) => deleteEvent(tx, id));
   return queries.expect(eventsQuery, without, write);
 }

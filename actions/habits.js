@@ -2,10 +2,10 @@ import { pausedHabit, resumedHabit, revisedHabit, startedHabit } from "../domain
 import { habitFormSchema } from "../domain/habits/schema";
 import { Refusal, accept } from "../domain/refusal";
 import {
+  deleteLoggedHabit,
   habitsQuery,
   putHabits,
   readLoggedHabits,
-  removeHabitRow,
   writeHabitOrder,
 } from "../storage/habits";
 
@@ -30,7 +30,7 @@ export const archiveHabit = (journal, id) => changeHabit(journal, id, pausedHabi
 export const resumeHabit = (journal, id) => changeHabit(journal, id, resumedHabit);
 
 /** Removes the habit with all of its check-ins. */
-export const eraseHabit = ({ database }, id) => database.write((tx) => removeHabitRow(tx, id));
+export const eraseHabit = ({ database }, id) => database.write((tx) => deleteLoggedHabit(tx, id));
 
 export function arrangeHabits({ database, queries }, ids) {
   const placeOf = ({ habit }) => (ids.includes(habit.id) ? ids.indexOf(habit.id) : ids.length);

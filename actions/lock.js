@@ -1,10 +1,7 @@
-import { MOST_TRIES, requirePin } from "../domain/lock";
+import { MOST_TRIES, TOO_MANY_TRIES, requirePin, triesState } from "../domain/lock";
 import { Refusal } from "../domain/refusal";
 import { counted } from "../domain/text";
 import { isStoredPin, removePin, storePin, writeLockNote, writeWrongTries } from "../storage/lock";
-import { triesState } from "./openLock";
-
-export const TOO_MANY_TRIES = "Too many wrong tries.";
 
 /** Sets the PIN, or replaces it, and turns the lock on. */
 export async function choosePin(journal, pin) {

@@ -4,9 +4,9 @@ import { openDatabase } from "../storage/database";
 import { createLiveQueries } from "../storage/liveQueries";
 import { openSettings } from "../storage/settings";
 import { finishErasing } from "./erase";
-import { followAbsences, openLock } from "./openLock";
-
-const MINUTE = 60_000;
+import { followAbsences } from "./followAbsences";
+import { followToday } from "./followToday";
+import { openLock } from "./openLock";
 
 /**
  * Opens what every action takes as its first argument. A follower is `(journal) => stop`, and
@@ -38,20 +38,4 @@ export async function openJournal(ports, followers = []) {
   };
   const stops = [followToday, followAbsences, ...followers].map((follow) => follow(journal));
   return journal;
-}
-
-/** Midnight falls on a whole minute in every zone, so looking each minute also catches travel. */
-function followToday({ ports: { clock, lifecycle }, today }) {
-  let timer;
-  function look() {
-    clearTimeout(timer);
-    today.setState(clock.today(), true);
-    timer = setTimeout(look, MINUTE - (clock.now().getTime() % MINUTE));
-  }
-  look();
-  const unsubscribe = lifecycle.subscribe(look);
-  return () => {
-    clearTimeout(timer);
-    unsubscribe();
-  };
 }

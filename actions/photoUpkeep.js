@@ -1,8 +1,8 @@
 // What is put right after the app was closed in the middle of work on photos.
-import { PHOTO_FOLDER } from "../domain/photos/paths";
 import { MOST_PHOTOS_A_DAY } from "../domain/photos/picture";
 import { pathsWithoutPhoto } from "../storage/photos";
-import { whilePicking } from "./openLock";
+import { whilePicking } from "./followAbsences";
+import { listPhotoFiles } from "./photoFiles";
 import { addPhotos } from "./photos";
 
 const PICKING_FOR = "dayhue.pickingFor";
@@ -43,11 +43,11 @@ async function finishPicking(journal) {
   await addPhotos(journal, date, await photoLibrary.recover());
 }
 
-async function noteStrays({ database, ports: { files, keyValue } }) {
-  const names = await files.list(files.documentUri(PHOTO_FOLDER));
-  const paths = names.map((name) => `${PHOTO_FOLDER}/${name}`);
+async function noteStrays(journal) {
+  const { database, ports } = journal;
+  const paths = await listPhotoFiles(journal);
   const strays = await database.read((db) => pathsWithoutPhoto(db, paths));
-  if (strays.length > 0) await keyValue.setItem(STRAY_PATHS, JSON.stringify(strays));
+  if (strays.length > 0) await ports.keyValue.setItem(STRAY_PATHS, JSON.stringify(strays));
 }
 
 async function removeStrays({ database, ports: { files, keyValue } }) {

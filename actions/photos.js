@@ -1,15 +1,10 @@
 import { requireDate } from "../domain/entries/entry";
 import { rangeOfDate } from "../domain/periods";
-import { photoPathOf } from "../domain/photos/paths";
-import {
-  JPEG_QUALITY,
-  LARGEST_PICTURE_MB,
-  MOST_PHOTOS_A_DAY,
-  storedSizeOf,
-} from "../domain/photos/picture";
+import { LARGEST_PICTURE_MB, MOST_PHOTOS_A_DAY } from "../domain/photos/picture";
 import { Refusal } from "../domain/refusal";
 import { ensureEntry, readEntry, writeEntryFields } from "../storage/entries";
 import { deletePhoto, putPhotos, readPhotos } from "../storage/photos";
+import { discardPhotoFiles, storePhotoFile } from "./photoFiles";
 
 /**
  * Adds pictures to a day one by one, and removes the cache's copies of them. Resolves to the
@@ -74,35 +69,7 @@ async function hashPicture({ files, crypto }, uri) {
   }
 }
 
-/**
- * Makes a JPEG in the photo folder of any image file: upright, no larger than is kept, and with no
- * tags. Resolves to its `{ id, localUri, width, height }`, or to null if the file is no image.
- */
-export async function storePhotoFile(
-  { ports: { crypto, files, images } },
-  uri,
-  id = crypto.newId(),
-) {
-  const image = await images.open(uri).catch(() => null);
-  if (image === null) return null;
-  try {
-    const localUri = photoPathOf(id);
-    const size = storedSizeOf(image);
-    await files.move(await image.saveAsJpeg(size, JPEG_QUALITY), files.documentUri(localUri));
-    return { id, localUri, ...size };
-  } finally {
-    image.release();
-  }
-}
-
 export async function removePhoto(journal, photo) {
   await journal.database.write((tx) => deletePhoto(tx, photo));
   await discardPhotoFiles(journal, [photo]);
-}
-
-/** For after their rows are gone. It never fails: a file that stays is swept up later. */
-export async function discardPhotoFiles({ ports: { files } }, photos) {
-  await Promise.allSettled(
-    photos.map(({ id }) => files.remove(files.documentUri(photoPathOf(id)))),
-  );
 }

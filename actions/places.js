@@ -1,4 +1,4 @@
-import { placeAt, twinOf } from "../domain/places/place";
+import { joinedPlace, placeAt, twinOf } from "../domain/places/place";
 import { namingSchema } from "../domain/places/schema";
 import { accept } from "../domain/refusal";
 import { readEntry, writeEntryFields } from "../storage/entries";
@@ -36,7 +36,7 @@ export async function addPlace(journal, date, { name, fix }) {
   const place = accept(namingSchema, placeAt(fix, name));
   await editEntry(journal, date, {}, async (tx) => {
     const twin = twinOf(place, await readLocations(tx));
-    const kept = twin ? joined(twin, place) : { ...place, id: tx.newId() };
+    const kept = twin ? joinedPlace(twin, place) : { ...place, id: tx.newId() };
     await putLocations(tx, [kept]);
     await writePlace(tx, date, kept.id);
   });
@@ -47,7 +47,7 @@ export async function renamePlace({ database }, place, name) {
   const renamed = accept(namingSchema, { ...place, name });
   await database.write(async (tx) => {
     const twin = twinOf(renamed, await readLocations(tx));
-    await putLocations(tx, [twin ? joined(twin, renamed) : renamed]);
+    await putLocations(tx, [twin ? joinedPlace(twin, renamed) : renamed]);
     if (!twin) return;
     await moveDays(tx, place.id, twin.id);
     await deleteLocation(tx, place.id);
@@ -56,10 +56,6 @@ export async function renamePlace({ database }, place, name) {
 
 /** Its days stay, with no place. */
 export const erasePlace = ({ database }, id) => database.write((tx) => deleteLocation(tx, id));
-
-/** A typed place gains the coordinates of its twin. */
-const joined = (saved, { lat, lng, manual }) =>
-  saved.manual ? { ...saved, lat, lng, manual } : saved;
 
 async function writePlace(tx, date, locationId) {
   const before = await readEntry(tx, date);

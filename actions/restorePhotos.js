@@ -2,7 +2,7 @@ import { z } from "zod";
 import { CACHE_FOLDERS } from "../constants/cacheFolders";
 import { photoPathOf } from "../domain/photos/paths";
 import { Refusal } from "../domain/refusal";
-import { storePhotoFile } from "./photos";
+import { storePhotoFile } from "./photoFiles";
 
 const damaged = ({ entryDate }) => ({
   what: `Photo of ${entryDate}`,

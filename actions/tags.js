@@ -14,11 +14,11 @@ export async function tagDay({ database, queries }, date, tagId, isOn) {
     const others = entry.tagIds.filter((id) => id !== tagId);
     return { ...entry, tagIds: isOn ? [...others, tagId] : others };
   }
-  const writing = database.write(async (tx) => {
+  const write = database.write(async (tx) => {
     await writeEntryFields(tx, date, {});
     await (isOn ? linkTag : unlinkTag)(tx, date, tagId);
   });
-  await queries.expect(entryQuery(date), tagged, writing);
+  await queries.expect(entryQuery(date), tagged, write);
 }
 
 /** Puts the tag of that name on the day, making it first if it is new. */

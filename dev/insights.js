@@ -2,18 +2,18 @@
 import { createDateFormats } from "../domain/dateFormats";
 import { toDay } from "../domain/days";
 import { findInsights } from "../domain/insights/find";
+import { addUnder } from "../domain/lists";
 
 const formats = createDateFormats({ languageTag: "en-GB" });
 
 /** What `moodDaysQuery` reads, for entries in the order of their dates. */
 export function moodDaysOf(entries) {
   const [ratings, daysByTag, daysByPlace] = [new Map(), new Map(), new Map()];
-  const add = (daysById, id, day) => daysById.get(id)?.push(day) ?? daysById.set(id, [day]);
   for (const { date, rating, tagIds, locationId } of entries) {
     const day = toDay(date);
     if (rating !== null) ratings.set(day, rating);
-    if (locationId) add(daysByPlace, locationId, day);
-    tagIds.forEach((id) => add(daysByTag, id, day));
+    if (locationId) addUnder(daysByPlace, locationId, day);
+    tagIds.forEach((id) => addUnder(daysByTag, id, day));
   }
   return { ratings, daysByTag, daysByPlace };
 }

@@ -1,6 +1,6 @@
 import { toDate, toDay } from "../domain/days";
 import { occurrencesIn } from "../domain/events/occurrences";
-import { loggedHabitsOf } from "../domain/formats/loggedHabits";
+import { loggedHabitsOf } from "../domain/habits/log";
 import { moodLinkOf } from "../domain/habits/moodLink";
 import { historyOf } from "../domain/habits/states";
 import { bestStreakOf, streakOf } from "../domain/habits/streak";

@@ -2,7 +2,7 @@
 // hold. A `day` is its number, counted from 1970-01-01, which loops and ranges use. Neither has a
 // time zone, so travel and clock changes move nothing.
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 const THURSDAY = 4;
 
 export const FIRST_DATE = "1900-01-01";
@@ -27,6 +27,8 @@ export function partsOf(day) {
     dayOfMonth: midnight.getUTCDate(),
   };
 }
+
+export const yearText = (day) => String(partsOf(day).year);
 
 /** 0 is Sunday. */
 export const weekdayOf = (day) => (((day + THURSDAY) % 7) + 7) % 7;

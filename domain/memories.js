@@ -1,5 +1,5 @@
-// Other days as seen from today: the same date in earlier years, how far off one is, a time away.
-import { FIRST_DATE, isDate, partsOf, toDay } from "./days";
+// What Today brings back: the same date in earlier years, and the days of a time away.
+import { FIRST_DATE, isDate, toDay } from "./days";
 import { counted } from "./text";
 
 const SHORTEST_GAP = 3;
@@ -19,20 +19,6 @@ export function earlierYearsOf(date) {
 }
 
 export const yearsAgoText = (date, today) => `${counted(yearIn(today) - yearIn(date), "year")} ago`;
-
-/** "Yesterday", "In 12 days", "3 months ago": whole months and years, as an age is counted. */
-export function distanceText(date, today) {
-  const days = toDay(date) - toDay(today);
-  if (Math.abs(days) <= 1) return ["Yesterday", "Today", "Tomorrow"][days + 1];
-
-  const [first, last] = [date, today].sort().map(toDay).map(partsOf);
-  const isShortOfAMonth = last.dayOfMonth < first.dayOfMonth;
-  const months = 12 * (last.year - first.year) + last.month - first.month - Number(isShortOfAMonth);
-  let distance = counted(Math.abs(days), "day");
-  if (months >= 12) distance = counted(Math.floor(months / 12), "year");
-  else if (months >= 2) distance = counted(months, "month");
-  return days < 0 ? `${distance} ago` : `In ${distance}`;
-}
 
 /**
  * The range of days to offer after a time away, or null if it was too short to mention. Of a long

@@ -9,3 +9,10 @@ export function accept(schema, value) {
   if (!result.success) throw new Refusal(result.error.issues[0].message);
   return result.data;
 }
+
+/** The same message, to show beside a field as it is typed. Undefined if the value will do. */
+export const problemWith = (schema, value) => schema.safeParse(value).error?.issues[0].message;
+
+/** What to tell the person. Any other error's message is for developers. */
+export const messageOf = (error, otherwise) =>
+  error instanceof Refusal ? error.message : otherwise;

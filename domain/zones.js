@@ -1,4 +1,5 @@
-const DAY_MS = 86_400_000;
+import { MS_PER_DAY } from "./days";
+
 const formatters = new Map();
 
 /** What a calendar and a clock show in that time zone at that instant: `{ date, time }`. */
@@ -18,9 +19,9 @@ export function instantAt(wallClock, timeZone) {
   const offsetAt = (instant) => asIfUtc(wallClockAt(instant, timeZone)) - instant;
   const isRight = (instant) => instant + offsetAt(instant) === shown;
 
-  const byOldOffset = shown - offsetAt(shown - DAY_MS);
+  const byOldOffset = shown - offsetAt(shown - MS_PER_DAY);
   if (isRight(byOldOffset)) return new Date(byOldOffset);
-  const byNewOffset = shown - offsetAt(shown + DAY_MS);
+  const byNewOffset = shown - offsetAt(shown + MS_PER_DAY);
   return new Date(isRight(byNewOffset) ? byNewOffset : byOldOffset);
 }
 

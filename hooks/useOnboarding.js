@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { leaveOnboarding } from "../actions/onboarding";
 import { useSetting } from "../context/journal";
+import { toggled } from "../domain/lists";
 import { useOneAtATime } from "./useOneAtATime";
 import { usePerform } from "./usePerform";
 
@@ -15,12 +16,7 @@ export function useOnboarding() {
     step,
     setStep,
     starters,
-    toggleStarter: (starter) =>
-      setStarters(
-        starters.includes(starter)
-          ? starters.filter((one) => one !== starter)
-          : [...starters, starter],
-      ),
+    toggleStarter: (starter) => setStarters(toggled(starters, starter)),
     reminderTime,
     setReminderTime,
     /** Skipping keeps what was chosen so far. */

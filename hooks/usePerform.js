@@ -1,13 +1,13 @@
 import { useCallback } from "react";
 import { useJournal } from "../context/journal";
 import { warn } from "../context/toasts";
-import { Refusal } from "../domain/refusal";
+import { messageOf } from "../domain/refusal";
 import { JournalClosed } from "../storage/database";
 
 const NOT_SAVED = "That could not be saved. Your phone may be out of space.";
 
 /** What to tell the person about an action that failed. */
-export const failureText = (error) => (error instanceof Refusal ? error.message : NOT_SAVED);
+export const failureText = (error) => messageOf(error, NOT_SAVED);
 
 /** `perform(action, ...args)` runs an action and tells of a failure. It gives `{ ok, value }`. */
 export function usePerform() {

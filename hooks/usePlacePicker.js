@@ -3,6 +3,7 @@ import { addPlace, choosePlace, locate } from "../actions/places";
 import { useJournal } from "../context/journal";
 import { placeAt, placesMatching, placesNear, twinOf } from "../domain/places/place";
 import { namingSchema } from "../domain/places/schema";
+import { problemWith } from "../domain/refusal";
 import { tidyName } from "../domain/text";
 import { placeUsesQuery } from "../storage/locations";
 import { useLiveQuery } from "./useLiveQuery";
@@ -19,7 +20,7 @@ export function usePlacePicker(date, onClose) {
 
   const name = tidyName(text);
   const draft = placeAt(fix, name);
-  const error = name ? namingSchema.safeParse(draft).error?.issues[0].message : undefined;
+  const error = name ? problemWith(namingSchema, draft) : undefined;
   const offered = fix ? placesNear(fix, places) : placesMatching(places, name);
   const twin = name && twinOf(draft, places);
 

@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
-import { whilePicking } from "../actions/openLock";
+import { whilePicking } from "../actions/followAbsences";
 import { acceptOffer, examineFile, withMoodRated } from "../actions/restore";
 import { useJournal } from "../context/journal";
 import { announce } from "../context/toasts";
 import { Cancelled } from "../domain/progress";
-import { Refusal } from "../domain/refusal";
+import { messageOf } from "../domain/refusal";
 import { useLongWork } from "./useLongWork";
 
 const FAILED = "The file could not be read, or your phone may be out of space.";
@@ -23,7 +23,7 @@ export function useRestore() {
   const attempt = (work) => () =>
     run(work).catch((error) => {
       if (error instanceof Cancelled) announce("Cancelled. Nothing has changed.");
-      else setStep({ problem: error instanceof Refusal ? error.message : FAILED });
+      else setStep({ problem: messageOf(error, FAILED) });
     });
 
   return {

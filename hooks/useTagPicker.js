@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { tagDay, tagDayByName } from "../actions/tags";
+import { problemWith } from "../domain/refusal";
 import { tagNamed, tagsMatching } from "../domain/tags/names";
-import { problemWithTagName } from "../domain/tags/schema";
+import { tagSchema } from "../domain/tags/schema";
 import { tidyName } from "../domain/text";
 import { usePerform } from "./usePerform";
 
@@ -24,7 +25,7 @@ export function useTagPicker({ date, tagIds }, tags) {
     ({ id }, index) => index < MOST_OFFERED || tagIds.includes(id) || opening.tagIds.includes(id),
   );
   const name = tidyName(text);
-  const error = name === "" ? undefined : problemWithTagName(name);
+  const error = name === "" ? undefined : problemWith(tagSchema.shape.name, name);
   const namesake = tagNamed(tags, name);
 
   async function addTyped() {

@@ -1,7 +1,8 @@
 import { toDate } from "../domain/days";
-import { HOLDS_SOMETHING } from "./dayPreviews";
+import { HOLDS_SOMETHING, PREVIEW_TABLES } from "./dayPreviews";
 import { readRatings } from "./entries";
-import { boundsOf, dayNumberOf } from "./sql";
+import { readPhotoCounts } from "./photos";
+import { dayNumberOf } from "./sql";
 
 /** `{ ratings, photoCounts }`: two maps by day number, holding only the days that have any. */
 export const glanceQuery = (range) => ({
@@ -20,7 +21,7 @@ export const glanceQuery = (range) => ({
 /** `{ entryDays, count }`: up to `count` days that hold something, back from `lastDay`. */
 export const latestEntryDaysQuery = (lastDay, count) => ({
   key: `latest entry days ${lastDay} ${count}`,
-  tables: ["entries", "entryTags", "tags", "locations", "photos"],
+  tables: PREVIEW_TABLES,
   fleeting: true,
   read: async (db) => ({
     count,
@@ -32,13 +33,3 @@ export const latestEntryDaysQuery = (lastDay, count) => ({
     ),
   }),
 });
-
-async function readPhotoCounts(db, range) {
-  const pairs = await db.json(
-    `SELECT json_group_array(json_array(${dayNumberOf("entryDate")}, photos)) FROM (
-       SELECT entryDate, count(*) AS photos FROM photos
-       WHERE entryDate BETWEEN ? AND ? GROUP BY entryDate)`,
-    boundsOf(range),
-  );
-  return new Map(pairs);
-}

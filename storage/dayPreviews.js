@@ -1,15 +1,19 @@
 const PREVIEW_LENGTH = 280;
 
+export const PREVIEW_TABLES = ["entries", "entryTags", "tags", "locations", "photos"];
+
+export const HAS_PHOTO = "EXISTS (SELECT 1 FROM photos WHERE entryDate = entries.date)";
+
 /** SQL for an entry that lists show. A draft with nothing but check-ins is not one. */
 export const HOLDS_SOMETHING = `(
   rating IS NOT NULL OR locationId IS NOT NULL OR bookmarked OR noteText != ''
-  OR EXISTS (SELECT 1 FROM photos WHERE entryDate = entries.date)
+  OR ${HAS_PHOTO}
   OR EXISTS (SELECT 1 FROM entryTags WHERE entryTags.date = entries.date))`;
 
 /** A map from each date to what a list shows of it. One with no entry has only its `date`. */
 export const dayPreviewsQuery = (dates) => ({
   key: `day previews ${dates}`,
-  tables: ["entries", "entryTags", "tags", "locations", "photos"],
+  tables: PREVIEW_TABLES,
   fleeting: true,
   async read(db) {
     const previews = [...dates.map((date) => ({ date })), ...(await readDayPreviews(db, dates))];

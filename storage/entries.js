@@ -28,9 +28,27 @@ export async function readEntry(db, date) {
      FROM entries WHERE date = ?1`,
     [date],
   );
-  if (!row) return blankEntry(date);
-  return { ...row, bookmarked: Boolean(row.bookmarked), tagIds: JSON.parse(row.tagIds) };
+  return row ? entryOf(row) : blankEntry(date);
 }
+
+/** The next `count` entries, as an export holds them. */
+export async function readEntriesAfter(db, date, count) {
+  const rows = await db.all(
+    `SELECT id, date, rating, noteHtml, promptId,
+       (SELECT json_group_array(tagId ORDER BY rowid) FROM entryTags WHERE date = entries.date)
+         AS tagIds,
+       locationId, bookmarked, status, createdAt, updatedAt
+     FROM entries WHERE date > ? ORDER BY date LIMIT ?`,
+    [date, count],
+  );
+  return rows.map(entryOf);
+}
+
+const entryOf = (row) => ({
+  ...row,
+  bookmarked: Boolean(row.bookmarked),
+  tagIds: JSON.parse(row.tagIds),
+});
 
 export async function readRatings(db, range) {
   const pairs = await db.json(

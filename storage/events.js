@@ -30,7 +30,7 @@ export async function putEvents(tx, events) {
   tx.touch("events");
 }
 
-export async function removeEventRow(tx, id) {
+export async function deleteEvent(tx, id) {
   await tx.run("DELETE FROM events WHERE id = ?", [id]);
   tx.touch("events");
 }

@@ -80,7 +80,7 @@ export async function writeHabitOrder(tx, ids) {
   tx.touch("habits");
 }
 
-export async function removeHabitRow(tx, id) {
+export async function deleteLoggedHabit(tx, id) {
   await tx.run("DELETE FROM habits WHERE id = ?", [id]);
   tx.touch("habits");
   tx.touch("checkIns");

@@ -24,22 +24,6 @@ export const journalReachQuery = (most) => ({
     ),
 });
 
-/** A map from day number to how many photos it has. */
-export const photoCountsQuery = (range) => ({
-  key: `photo counts ${range.from} ${range.to}`,
-  tables: ["photos"],
-  range,
-  async read(db) {
-    const pairs = await db.json(
-      `SELECT json_group_array(json_array(${dayNumberOf("entryDate")}, photos))
-       FROM (SELECT entryDate, count(*) AS photos FROM photos
-             WHERE entryDate BETWEEN ? AND ? GROUP BY entryDate)`,
-      boundsOf(range),
-    );
-    return new Map(pairs);
-  },
-});
-
 /** The set of days whose note has text. */
 export const writtenDaysQuery = (range) => ({
   key: `written days ${range.from} ${range.to}`,

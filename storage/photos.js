@@ -1,4 +1,4 @@
-import { boundsOf, upsertRows } from "./sql";
+import { boundsOf, dayNumberOf, upsertRows } from "./sql";
 
 const PHOTOS = {
   table: "photos",
@@ -40,6 +40,14 @@ export const albumQuery = {
     ),
 };
 
+/** A map from day number to how many photos it has. */
+export const photoCountsQuery = (range) => ({
+  key: `photo counts ${range.from} ${range.to}`,
+  tables: ["photos"],
+  range,
+  read: (db) => readPhotoCounts(db, range),
+});
+
 export async function readPhotos(db, range) {
   const rows = await db.all(
     `SELECT ${PHOTOS.columns} FROM photos WHERE entryDate BETWEEN ? AND ?
@@ -65,3 +73,13 @@ export const pathsWithoutPhoto = (db, paths) =>
      WHERE value NOT IN (SELECT localUri FROM photos)`,
     [JSON.stringify(paths)],
   );
+
+export async function readPhotoCounts(db, range) {
+  const pairs = await db.json(
+    `SELECT json_group_array(json_array(${dayNumberOf("entryDate")}, photos)) FROM (
+       SELECT entryDate, count(*) AS photos FROM photos
+       WHERE entryDate BETWEEN ? AND ? GROUP BY entryDate)`,
+    boundsOf(range),
+  );
+  return new Map(pairs);
+}

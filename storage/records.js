@@ -2,7 +2,7 @@
 import { ALL_TIME } from "../domain/periods";
 import { eachSlice, unwatched } from "../domain/progress";
 import { putCheckIns, readCheckIns } from "./checkIns";
-import { ensureEntry, putEntries } from "./entries";
+import { ensureEntry, putEntries, readEntriesAfter } from "./entries";
 import { putEvents, readEvents } from "./events";
 import { putHabits, readHabits } from "./habits";
 import { putLocations, readLocations } from "./locations";
@@ -56,7 +56,7 @@ export async function readRecords(db, report) {
   }
 
   while (entries.length < counts.entries) {
-    await gather(entries, readEntriesAfter(db, entries.at(-1)?.date ?? ""));
+    await gather(entries, readEntriesAfter(db, entries.at(-1)?.date ?? "", ENTRIES_PER_READ));
   }
   const habits = await readHabits(db);
   for (const { id } of habits) await gather(checkIns, readCheckIns(db, id));
@@ -70,20 +70,4 @@ export async function readRecords(db, report) {
     events: await readEvents(db),
     photos: await readPhotos(db, ALL_TIME),
   };
-}
-
-async function readEntriesAfter(db, date) {
-  const rows = await db.all(
-    `SELECT id, date, rating, noteHtml, promptId,
-       (SELECT json_group_array(tagId ORDER BY rowid) FROM entryTags WHERE date = entries.date)
-         AS tagIds,
-       locationId, bookmarked, status, createdAt, updatedAt
-     FROM entries WHERE date > ? ORDER BY date LIMIT ${ENTRIES_PER_READ}`,
-    [date],
-  );
-  return rows.map((row) => ({
-    ...row,
-    tagIds: JSON.parse(row.tagIds),
-    bookmarked: Boolean(row.bookmarked),
-  }));
 }

@@ -2,13 +2,11 @@ import { FIRST_DATE, LAST_DATE, toDate, toDay, weekdayOf } from "../domain/days"
 import { averageOf } from "../domain/figures";
 import { historyOf, isCompleted, isLetGo, stateOn } from "../domain/habits/states";
 import { asksNothing, wordsOf } from "../domain/search/filters";
-import { HOLDS_SOMETHING, dayPreviewsQuery, readDayPreviews } from "./dayPreviews";
+import { HAS_PHOTO, HOLDS_SOMETHING, PREVIEW_TABLES, readDayPreviews } from "./dayPreviews";
 import { readHabits, readLoggedHabits } from "./habits";
 import { placeUsesQuery } from "./locations";
 import { dayNumberOf } from "./sql";
 import { tagUsesQuery } from "./tags";
-
-const HAS_PHOTO = "EXISTS (SELECT 1 FROM photos WHERE entryDate = entries.date)";
 
 /** All that a filter can name. The most used tags and places come first. */
 export const filterChoicesQuery = {
@@ -28,7 +26,7 @@ export const filterChoicesQuery = {
  */
 export const searchQuery = (filters, calendar, { start, end }) => ({
   key: `search ${JSON.stringify([filters, calendar, start, end])}`,
-  tables: [...dayPreviewsQuery([]).tables, "habits", "checkIns"],
+  tables: [...PREVIEW_TABLES, "habits", "checkIns"],
   fleeting: true,
   async read(db) {
     if (asksNothing(filters)) return { filters, days: [] };

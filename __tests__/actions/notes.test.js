@@ -1,13 +1,7 @@
 import { completeEntry } from "../../actions/entries";
 import { eraseEntry } from "../../actions/eraseEntry";
-import {
-  addPrompt,
-  followTypedNotes,
-  leaveNote,
-  readNote,
-  storeNote,
-  typeNote,
-} from "../../actions/notes";
+import { followTypedNotes } from "../../actions/followTypedNotes";
+import { addPrompt, leaveNote, readNote, storeNote, typeNote } from "../../actions/notes";
 import { photoPathOf } from "../../domain/photos/paths";
 import { entryQuery } from "../../storage/entries";
 import { openTestJournal, restart, stored } from "../../test/journal";

@@ -1,4 +1,4 @@
-import { distanceText } from "../../domain/memories";
+import { distanceText } from "../../domain/distance";
 
 test.each([
   ["2025-03-10", "Today"],

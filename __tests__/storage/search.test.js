@@ -7,11 +7,11 @@ import { filtersOf } from "../../domain/search/filters";
 import { ratingsQuery } from "../../storage/entries";
 import { habitsQuery } from "../../storage/habits";
 import { searchQuery } from "../../storage/search";
+import { march } from "../../test/habits";
 import { openTestJournal, stored } from "../../test/journal";
 import { aCheckIn, aHabit, aLocation, aPhoto, aTag, anEntry } from "../../test/records";
 
 const CALENDAR = { today: "2025-03-10", weekStart: 1 };
-const march = (dayOfMonth) => `2025-03-${String(dayOfMonth).padStart(2, "0")}`;
 
 const search = (journal, params, rows = { start: 0, end: 30 }) =>
   stored(journal, searchQuery(filtersOf(params), CALENDAR, rows));

@@ -6,8 +6,8 @@ import { useWindowDimensions } from "react-native";
 import { usePageWidths } from "../../context/appearance";
 import { useDateFormats } from "../../context/journal";
 import { FIRST_DATE, LAST_DATE, isDate } from "../../domain/days";
+import { distanceText } from "../../domain/distance";
 import { hasContent } from "../../domain/entries/entry";
-import { distanceText } from "../../domain/memories";
 import { openEditor } from "../../hooks/navigation";
 import { useDay } from "../../hooks/useDay";
 import {

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { TARGET, radius, space } from "../../design";
+import { toggled } from "../../domain/lists";
 import { weekdaysFrom } from "../../domain/periods";
 import { useCalendarWords } from "../../hooks/useCalendarWords";
 import { Field, Text, Touchable } from "../ui";
@@ -13,16 +14,13 @@ export function WeekdaysField({ value, onChange, ...field }) {
       <View role="group" aria-label="Days of the week" style={styles.days}>
         {weekdaysFrom(weekStart).map((weekday) => {
           const isOn = value.includes(weekday);
-          const toggled = isOn
-            ? value.filter((one) => one !== weekday)
-            : [...value, weekday].sort();
           return (
             <Touchable
               key={weekday}
               role="checkbox"
               label={formats.weekday(weekday)}
               aria-checked={isOn}
-              onPress={() => onChange(toggled)}
+              onPress={() => onChange(toggled(value, weekday).sort())}
               style={[styles.day, isOn && styles.on]}
             >
               <Text variant="label" tone={isOn ? "onMain" : "second"} centered>

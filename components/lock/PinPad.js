@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { TOO_MANY_TRIES } from "../../actions/lock";
 import { space } from "../../design";
+import { TOO_MANY_TRIES } from "../../domain/lock";
 import { counted } from "../../domain/text";
 import { usePinEntry } from "../../hooks/usePinEntry";
 import { Mark, Text } from "../ui";

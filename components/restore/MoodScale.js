@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { moodOf, spokenRating } from "../../constants/moods";
-import { shortened } from "../../domain/formats/faults";
-import { counted } from "../../domain/text";
+import { counted, shortened } from "../../domain/text";
 import { MoodBadge, RatingSteps } from "../mood";
 import { Button, Card, Row, Sheet } from "../ui";
 import { GrowingRows } from "./GrowingRows";

@@ -5,9 +5,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Info from "lucide-react-native/icons/info";
 import Layers from "lucide-react-native/icons/layers";
-import { firstFew } from "../../domain/formats/faults";
 import { RECORD_NOUNS } from "../../domain/formats/preview";
-import { counted } from "../../domain/text";
+import { counted, firstFew } from "../../domain/text";
 import { Fact } from "../data";
 import { Rows } from "../ui";
 

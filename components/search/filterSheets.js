@@ -5,13 +5,11 @@ import { StyleSheet } from "react-native";
 import { MOODS, spokenRating } from "../../constants/moods";
 import { useSetting, useToday } from "../../context/journal";
 import { space } from "../../design";
+import { toggled } from "../../domain/lists";
 import { placeName } from "../../domain/places/place";
 import { spansAround } from "../../domain/search/spans";
 import { Chip, Chips, DateRow, EmptyNotice, Rows, Sheet } from "../ui";
 import { ChipSheet } from "./ChipSheet";
-
-const toggled = (list, item) =>
-  list.includes(item) ? list.filter((one) => one !== item) : [...list, item];
 
 export function TagFilterSheet({ filters: { tagIds }, tags, onChange, ...sheet }) {
   const chips = tags.map(({ id, name, color }) => ({

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { StyleSheet, View } from "react-native";
 import { useJournal } from "../../context/journal";
-import { Refusal } from "../../domain/refusal";
+import { messageOf } from "../../domain/refusal";
 import { Button, EmptyNotice, Page, PageHeader } from "../ui";
 
 const NOTHING_LOST =
@@ -35,11 +35,7 @@ function FailurePage({ title, header, error, retry }) {
   return (
     <Page header={header}>
       <View role="alert" style={styles.middle}>
-        <EmptyNotice
-          icon={CircleAlert}
-          title={title}
-          message={error instanceof Refusal ? error.message : NOTHING_LOST}
-        >
+        <EmptyNotice icon={CircleAlert} title={title} message={messageOf(error, NOTHING_LOST)}>
           <Button title="Try again" onPress={retry} />
         </EmptyNotice>
       </View>

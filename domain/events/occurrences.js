@@ -1,6 +1,7 @@
 // An occurrence is `{ event, from, to }`, in day numbers. Each is worked out from the first, by
 // its turn in the series, so a short month shifts nothing and an old series costs no more.
 import { toDay } from "../days";
+import { addUnder, ascending } from "../lists";
 import { monthNumberOf, shiftMonths } from "../months";
 import { ALL_TIME, overlapOf } from "../periods";
 
@@ -51,13 +52,11 @@ function createSeries(event) {
 /** "HH:mm", or null for an event that takes all day. */
 export const timeOf = (event) => (event.allDay ? null : event.time);
 
-const compare = (a, b) => Number(a > b) - Number(a < b);
-
 /** By first day, then all-day ones, then by time. */
 export const inOrder = (a, b) =>
   a.from - b.from ||
-  compare(timeOf(a.event) ?? "", timeOf(b.event) ?? "") ||
-  compare(a.event.title, b.event.title);
+  ascending(timeOf(a.event) ?? "", timeOf(b.event) ?? "") ||
+  ascending(a.event.title, b.event.title);
 
 /** The occurrences that touch the range, in order. */
 export function occurrencesIn(events, range) {
@@ -88,10 +87,7 @@ export function occurrencesByDay(events, range) {
   const byDay = new Map();
   for (const occurrence of occurrencesIn(events, range)) {
     const { from, to } = overlapOf(occurrence, range);
-    for (let day = from; day <= to; day++) {
-      if (!byDay.has(day)) byDay.set(day, []);
-      byDay.get(day).push(occurrence);
-    }
+    for (let day = from; day <= to; day++) addUnder(byDay, day, occurrence);
   }
   return byDay;
 }

@@ -1,5 +1,5 @@
 import { partsOf, toDate, toDay, weekdayOf } from "../days";
-import { distanceText } from "../memories";
+import { distanceText } from "../distance";
 import { nearestIn } from "../periods";
 import { timeOf } from "./occurrences";
 

@@ -1,4 +1,5 @@
 // The figures that are shown before and after a restore.
+import { ratingCountsOf } from "../stats/mood";
 import { dateOf } from "./keys";
 
 /** What each list is counted in, the weightiest first. */
@@ -15,15 +16,13 @@ export const RECORD_NOUNS = {
 /** What a file holds. `ratingCounts[0]` is the number of days rated 1. */
 export function contentsOf(records) {
   const dates = [...new Set([...records.entries, ...records.checkIns].map(dateOf))].sort();
-  const ratingCounts = Array(10).fill(0);
-  for (const { rating } of records.entries) if (rating !== null) ratingCounts[rating - 1]++;
   return {
     counts: Object.fromEntries(
       Object.keys(RECORD_NOUNS).map((list) => [list, records[list].length]),
     ),
     firstDate: dates[0],
     lastDate: dates.at(-1),
-    ratingCounts,
+    ratingCounts: ratingCountsOf(records.entries.flatMap(({ rating }) => rating ?? [])),
   };
 }
 

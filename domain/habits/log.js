@@ -1,4 +1,5 @@
 // A habit's log maps day numbers to marks. A mark is the day's count, or SKIPPED.
+import { toDay } from "../days";
 import { Refusal } from "../refusal";
 
 export const SKIPPED = -1;
@@ -20,4 +21,14 @@ export function withMark(logged, day, mark) {
   if (mark === 0) log.delete(day);
   else log.set(day, mark);
   return { habit: logged.habit, log };
+}
+
+/** Each habit as `{ habit, log }`, from plain check-ins. */
+export function loggedHabitsOf({ habits, checkIns }) {
+  const logs = new Map(habits.map(({ id }) => [id, new Map()]));
+  for (const checkIn of checkIns) {
+    const mark = markOf(checkIn);
+    if (mark !== 0) logs.get(checkIn.habitId).set(toDay(checkIn.date), mark);
+  }
+  return habits.map((habit) => ({ habit, log: logs.get(habit.id) }));
 }

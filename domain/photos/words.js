@@ -1,3 +1,4 @@
+import { firstFew } from "../text";
 import { LARGEST_PICTURE_MB, MOST_PHOTOS_A_DAY } from "./picture";
 
 const MOST_NAMED = 5;
@@ -14,14 +15,9 @@ export const leftOutText = (leftOut) =>
   Object.entries(REASONS)
     .flatMap(([reason, say]) => {
       const names = leftOut.filter((one) => one.reason === reason).map(({ name }) => name);
-      return names.length > 0 ? say(listed(names)) : [];
+      return names.length > 0 ? say(firstFew(names, MOST_NAMED)) : [];
     })
     .join(" ");
-
-function listed(names) {
-  const others = names.length - MOST_NAMED;
-  return names.slice(0, MOST_NAMED).join(", ") + (others > 0 ? ` and ${others} more` : "");
-}
 
 export const BACKUP_WORDS = {
   pending: "Backup pending",

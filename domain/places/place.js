@@ -1,4 +1,4 @@
-import { foldCase, foldForSearch, tidyName } from "../text";
+import { foldCase, foundByName, tidyName } from "../text";
 
 const NEAR_METRES = 150;
 const EARTH_RADIUS_METRES = 6_371_000;
@@ -40,10 +40,11 @@ export function twinOf(place, places) {
   return placesNear(place, namesakes)[0] ?? namesakes.find(({ manual }) => manual);
 }
 
+/** A saved place once its twin has joined it. A typed one gains the twin's coordinates. */
+export const joinedPlace = (saved, { lat, lng, manual }) =>
+  saved.manual ? { ...saved, lat, lng, manual } : saved;
+
 /** A place at a fix, or with no fix a typed one. */
 export const placeAt = (fix, name) => ({ name, lat: 0, lng: 0, ...fix, manual: !fix });
 
-export function placesMatching(places, text) {
-  const wanted = foldForSearch(tidyName(text));
-  return places.filter((place) => foldForSearch(placeName(place)).includes(wanted));
-}
+export const placesMatching = (places, text) => foundByName(places, text, placeName);

@@ -1,5 +1,5 @@
 import { placeName } from "../places/place";
-import { foldForSearch } from "../text";
+import { foundByName } from "../text";
 import { spanText } from "./spans";
 
 const MOST_SUGGESTED = 6;
@@ -56,8 +56,7 @@ export function describeFilters(filters, { tags, locations, habits, formats, tod
 
 /** The tags and places whose names hold the typed text. Each `change` looks for one instead. */
 export function suggestFilters({ text }, { tags, locations }) {
-  const typed = foldForSearch(text).trim();
-  return [
+  const suggestions = [
     ...tags.map(({ id, name, color }) => ({
       key: id,
       title: name,
@@ -69,9 +68,8 @@ export function suggestFilters({ text }, { tags, locations }) {
       title: placeName(place),
       change: { text: "", locationId: place.id },
     })),
-  ]
-    .filter(({ title }) => foldForSearch(title).includes(typed))
-    .slice(0, MOST_SUGGESTED);
+  ];
+  return foundByName(suggestions, text, ({ title }) => title).slice(0, MOST_SUGGESTED);
 }
 
 /** 9, 2, 8 and 7 are "2, 7–9". */

@@ -1,4 +1,4 @@
-import { partsOf, weekdayOf } from "../days";
+import { partsOf, weekdayOf, yearText } from "../days";
 import { periodsIn } from "../periods";
 
 const MOST_TICKS = 6;
@@ -8,7 +8,6 @@ const MONTHS_BEFORE_YEARS = 24;
 /** The labels under a trend's points, as `{ index, text }`. */
 export function ticksOf(points, unit, grain, formats) {
   const each = (textOf) => points.map(({ from }, index) => ({ index, text: String(textOf(from)) }));
-  const yearOfDay = (day) => partsOf(day).year;
 
   /** A tick at each point that holds the first day of a month or a year. */
   const starts = (larger, textOf) =>
@@ -20,17 +19,15 @@ export function ticksOf(points, unit, grain, formats) {
       }));
 
   if (unit === "week") return each((day) => formats.weekday(weekdayOf(day), "short"));
-  if (unit === "month")
-    return everyNth(
-      7,
-      each((day) => partsOf(day).dayOfMonth),
-    );
+  if (unit === "month") return everyNth(7, each(dayOfMonthOf));
   if (unit === "year") return starts("month", formats.monthInitial);
   if (grain === "day") return atMost(MOST_DATE_TICKS, each(formats.short));
   const isLong = grain === "year" || points.length > MONTHS_BEFORE_YEARS;
-  const ticks = isLong ? starts("year", yearOfDay) : each(formats.monthShort);
+  const ticks = isLong ? starts("year", yearText) : each(formats.monthShort);
   return atMost(MOST_TICKS, ticks);
 }
+
+const dayOfMonthOf = (day) => partsOf(day).dayOfMonth;
 
 const everyNth = (nth, ticks) => ticks.filter((_, index) => index % nth === 0);
 

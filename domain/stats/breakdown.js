@@ -1,3 +1,4 @@
+import { ascending } from "../lists";
 import { foldForSearch } from "../text";
 import { liftOf, moodOn } from "./mood";
 
@@ -9,7 +10,7 @@ const ORDERS = {
   highest: (a, b) => byMood(a, b) || byDays(a, b),
   lowest: (a, b) => byMood(b, a) || byDays(a, b),
   days: (a, b) => byDays(a, b) || byMood(a, b),
-  name: (a, b) => (a.sortName > b.sortName) - (a.sortName < b.sortName),
+  name: (a, b) => ascending(a.sortName, b.sortName),
 };
 
 /** `{ subject, mood }` for each subject that has a rated day. `order` is a key of ORDERS. */

@@ -1,6 +1,6 @@
 // `ratings` maps day numbers to ratings, oldest first. An unrated day is absent, never a zero.
 import { averageOf } from "../figures";
-import { totalOf } from "./totals";
+import { totalOf } from "../lists";
 
 /** A mood is an average, with the exact sum and the number of rated days that it rests on. */
 export const moodFrom = (sum, days) => ({ sum, days, average: averageOf(sum, days) });

@@ -1,10 +1,9 @@
-import { partsOf } from "../days";
+import { yearText } from "../days";
 import { percentText } from "../figures";
 import { tallyText } from "../habits/words";
+import { totalOf } from "../lists";
 import { counted } from "../text";
 import { gapOf, liftOf } from "./mood";
-
-const yearText = (day) => String(partsOf(day).year);
 
 /** A point's name: "Sat, Oct 10", "Oct 5 – Oct 11", "October 2026" or "2026". */
 export function pointText(grain, { from, to }, formats) {
@@ -34,7 +33,7 @@ export const spokenTally = (name, tally) =>
 /** The trend as it is spoken. At least one point must be rated. */
 export function trendText(points, grain, formats) {
   const ranked = points.filter(({ days }) => days > 0).sort(liftOf);
-  const days = ranked.reduce((sum, point) => sum + point.days, 0);
+  const days = totalOf(ranked.map((point) => point.days));
   const at = (point) => `${point.average} (${pointText(grain, point, formats)})`;
   return `Mood trend by ${grain}: ${counted(days, "day")} rated, lowest ${at(ranked[0])}, highest ${at(ranked.at(-1))}`;
 }

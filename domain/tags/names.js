@@ -1,4 +1,4 @@
-import { foldCase, foldForSearch, tidyName } from "../text";
+import { foldCase, foundByName, tidyName } from "../text";
 
 /** The tag that goes by this name, in any case or Unicode spelling. */
 export function tagNamed(tags, name) {
@@ -8,9 +8,8 @@ export function tagNamed(tags, name) {
 
 /** The tags with `text` anywhere in their names, whatever the accents. An exact match leads. */
 export function tagsMatching(tags, text) {
-  const folded = foldForSearch(tidyName(text));
-  if (folded === "") return tags;
+  if (tidyName(text) === "") return tags;
   const exact = tagNamed(tags, text);
-  const others = tags.filter((tag) => tag !== exact && foldForSearch(tag.name).includes(folded));
+  const others = foundByName(tags, text, ({ name }) => name).filter((tag) => tag !== exact);
   return exact ? [exact, ...others] : others;
 }

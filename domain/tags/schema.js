@@ -8,7 +8,3 @@ export const tagSchema = z.object({
   name: nameSchema(LONGEST_TAG_NAME, "Give the tag a name."),
   color: colorSchema,
 });
-
-/** What to show beside a typed name, or nothing if it will do. */
-export const problemWithTagName = (name) =>
-  tagSchema.shape.name.safeParse(name).error?.issues[0].message;

@@ -1,6 +1,7 @@
 // What happens to the phone. A move that opens another journal hands it to `carryOnIn`.
 import { eraseEverything } from "../../actions/erase";
-import { followTypedNotes, typeNote } from "../../actions/notes";
+import { followTypedNotes } from "../../actions/followTypedNotes";
+import { typeNote } from "../../actions/notes";
 import { openTestJournal, restart } from "../journal";
 import { exported, restore } from "../journalFiles";
 import { aNote } from "./dayMoves";

@@ -5,6 +5,7 @@ import { createChance } from "../../../dev/samples/chance";
 import { toDate, toDay } from "../../../domain/days";
 import { startsIn } from "../../../domain/events/occurrences";
 import { historyOf } from "../../../domain/habits/states";
+import { totalOf } from "../../../domain/lists";
 import { ALL_TIME, periodOf } from "../../../domain/periods";
 import { breakdownOf } from "../../../domain/stats/breakdown";
 import { overallMood, ratingCountsOf } from "../../../domain/stats/mood";
@@ -14,10 +15,10 @@ import {
   tagSubject,
   weekdaySubjects,
 } from "../../../domain/stats/subjects";
-import { totalOf } from "../../../domain/stats/totals";
 import { trendOf } from "../../../domain/stats/trend";
 import { habitsQuery } from "../../../storage/habits";
-import { moodDaysQuery, photoCountsQuery, writtenDaysQuery } from "../../../storage/moodDays";
+import { moodDaysQuery, writtenDaysQuery } from "../../../storage/moodDays";
+import { photoCountsQuery } from "../../../storage/photos";
 import { openTestJournal, stored } from "../../../test/journal";
 
 const TODAY = "2025-03-12";

@@ -1,6 +1,6 @@
 import { eachRecord } from "../../progress";
 import { Refusal } from "../../refusal";
-import { shortened } from "../faults";
+import { shortened } from "../../text";
 import { DATE_ORDERS, readingsOf } from "./dateSpellings";
 
 export const UNDATED = "the date is missing or cannot be read.";

@@ -1,6 +1,7 @@
 // A moment is one record of another app: a `date`, and any of a `time`, an `instant`, `moods`,
 // `noteHtml`, `tags` by name and `bookmarked`. A day's moments become its one entry.
 import { accentAt } from "../../../constants/accents";
+import { addUnder, ascending } from "../../lists";
 import { escapeText } from "../../notes/text";
 import { eachRecord } from "../../progress";
 import { LONGEST_TAG_NAME } from "../../tags/schema";
@@ -11,10 +12,9 @@ import { createNameFitter, idFromName } from "./names";
 /** `listedTags` names all the tags that the other app keeps, used or not. */
 export async function entriesOf({ moments, listedTags = [] }, { report, findings }) {
   const days = new Map();
-  await eachRecord(moments, "Sorting the days", report, (moment) => {
-    if (!days.has(moment.date)) days.set(moment.date, []);
-    days.get(moment.date).push(moment);
-  });
+  await eachRecord(moments, "Sorting the days", report, (moment) =>
+    addUnder(days, moment.date, moment),
+  );
 
   const [tags, moods] = [createTagList(findings), createMoodTally()];
   const [entries, keysByDate] = [[], new Map()];
@@ -46,10 +46,9 @@ export async function entriesOf({ moments, listedTags = [] }, { report, findings
 /** By the person's own clock, so it names no time zone. */
 export const writtenAt = ({ date, time }) => `${date}T${time ?? "12:00"}:00`;
 
-function inTimeOrder(...pair) {
-  const [first, second] = pair.map(({ instant, time }) => instant ?? time ?? "");
-  return first < second ? -1 : Number(first > second);
-}
+const whenOf = ({ instant, time }) => instant ?? time ?? "";
+
+const inTimeOrder = (a, b) => ascending(whenOf(a), whenOf(b));
 
 /** It names the mood and not its rating, so that the note stays the same under any scale. */
 function headedNote({ time, moods = [], noteHtml }) {

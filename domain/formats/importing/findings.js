@@ -1,8 +1,7 @@
 // What an import could not bring as it was. All of it is told to the person.
 import { LONGEST_HABIT_NAME } from "../../habits/schema";
 import { LONGEST_TAG_NAME } from "../../tags/schema";
-import { counted } from "../../text";
-import { firstFew } from "../faults";
+import { counted, firstFew } from "../../text";
 
 const REMARKS = {
   joinedDay: (dates) => ({

@@ -1,4 +1,5 @@
 // Another app's mood is `{ name, rating }`. Its rating is null while its level is not known.
+import { totalOf } from "../../lists";
 import { eachRecord } from "../../progress";
 import { tidyName } from "../../text";
 import { asKeyword } from "./loose";
@@ -30,8 +31,7 @@ export async function ratedBy({ moods, keysByDate }, entries, report) {
   const rated = [];
   await eachRecord(entries, "Rating the days", report, (entry) => {
     const ratings = keysByDate.get(entry.date).flatMap((key) => ratingOf.get(key) ?? []);
-    const sum = ratings.reduce((total, one) => total + one, 0);
-    const rating = ratings.length > 0 ? Math.round(sum / ratings.length) : null;
+    const rating = ratings.length > 0 ? Math.round(totalOf(ratings) / ratings.length) : null;
     rated.push(rating === entry.rating ? entry : { ...entry, rating });
   });
   return rated;

@@ -1,6 +1,6 @@
 import en from "dayjs/locale/en";
 import { partsOf, toDay, weekdayOf } from "../../days";
-import { shortened } from "../faults";
+import { shortened } from "../../text";
 import { importing } from "../importing";
 import { settleDates } from "../importing/dates";
 import { readTime } from "../importing/dateSpellings";

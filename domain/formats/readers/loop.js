@@ -1,6 +1,7 @@
+import { addUnder } from "../../lists";
 import { escapeText, noteFromText } from "../../notes/text";
 import { Refusal } from "../../refusal";
-import { shortened } from "../faults";
+import { shortened } from "../../text";
 import { importing } from "../importing";
 import { settleDates } from "../importing/dates";
 import { asKeyword, asNumber } from "../importing/loose";
@@ -57,8 +58,7 @@ function historiesBeside(list, members) {
   for (const member of members.filter(({ name }) => name.startsWith(root))) {
     const position = Number(HISTORY.exec(member.name.slice(root.length))?.[1]);
     if (Number.isNaN(position)) continue;
-    if (!histories.has(position)) histories.set(position, []);
-    histories.get(position).push(member);
+    addUnder(histories, position, member);
     size += member.size;
   }
   if (size > MOST_BYTES) throw new Refusal(UNREADABLE.tooLarge);

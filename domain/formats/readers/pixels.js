@@ -1,6 +1,7 @@
 import { noteFromText } from "../../notes/text";
 import { eachRecord } from "../../progress";
-import { recordLabel, shortened } from "../faults";
+import { shortened } from "../../text";
+import { recordLabel } from "../faults";
 import { importing } from "../importing";
 import { settleDates } from "../importing/dates";
 import { asKeyword, asList, asNumber, asRecords, asText } from "../importing/loose";

@@ -1,12 +1,12 @@
-import { moodOf } from "../../../constants/moods";
+import { spokenRating } from "../../../constants/moods";
 import { timeOf } from "../../events/occurrences";
 import { repeatText } from "../../events/words";
 import { scheduleText } from "../../habits/words";
+import { dotted } from "../../text";
 import { daysOf } from "./days";
 import { literal, markdownOfNote, plainLine } from "./noteMarkdown";
 
 const paragraphs = (parts) => parts.filter(Boolean).join("\n\n");
-const dotted = (parts) => parts.filter(Boolean).join(" · ");
 const listed = (label, names) => names.length > 0 && `*${label}:* ${literal(names.join(", "))}`;
 
 /** Gives `writePage(name, text)` the journal for reading: a page a year, and one for the rest. */
@@ -34,7 +34,7 @@ function daySection(day, habits, formats) {
   return paragraphs([
     `## ${formats.full(date)}`,
     dotted([
-      rating && `**${rating} of 10, ${moodOf(rating).word}**`,
+      rating && `**${spokenRating(rating)}**`,
       plainLine(literal(place)),
       bookmarked && "Bookmarked",
     ]),
