@@ -10,7 +10,6 @@ const SWEEP_INTERVAL = 60_000;
 
 export function createApp(settings) {
   const app = Fastify({
-    bodyLimit: settings.largestPhoto,
     requestTimeout: REQUEST_LIMIT,
     connectionTimeout: REQUEST_LIMIT,
     trustProxy: settings.trustProxy,

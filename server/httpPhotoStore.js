@@ -4,6 +4,7 @@ import { PhotoStoreError, definePhotoStore } from "../backup/photoStore";
 const REASONS = {
   400: "refused",
   401: "denied",
+  409: "refused",
   413: "refused",
   415: "refused",
   429: "busy",
@@ -38,7 +39,14 @@ export function createHttpPhotoStore(address) {
         "Content-Type": "image/jpeg",
         ...(entryDate && { "Entry-Date": entryDate }),
       };
-      const response = await call("PUT", `/${photoId}`, install, { headers, body: bytes });
+      const put = (reasons) =>
+        call("PUT", `/${photoId}`, install, { headers, body: bytes, reasons });
+      // The server never overwrites, but a photo that was restored from a file can have new bytes.
+      const response = await put({ 409: "taken" }).catch(async (error) => {
+        if (error.reason !== "taken") throw error;
+        await call("DELETE", `/${photoId}`, install);
+        return put();
+      });
       const { remoteKey } = await response.json();
       if (typeof remoteKey !== "string") throw new PhotoStoreError("unreachable");
       return { remoteKey };

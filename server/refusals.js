@@ -1,6 +1,8 @@
 const MESSAGES = {
   401: "This needs the install’s key.",
   404: "There is nothing here.",
+  409: "Another photo has this id.",
+  413: "A photo can be 10 MB at most.",
   415: "A photo must be a JPEG.",
   429: "Too many calls. Wait, then try again.",
   503: "The database is away. Try again shortly.",
@@ -24,7 +26,5 @@ export function answerError(error, request, reply) {
   if (statusCode === 500 || error.cause) request.log.error(loggable(error.cause ?? error));
   if (statusCode === 401) reply.header("WWW-Authenticate", "Bearer");
   if (statusCode === 429) reply.header("Retry-After", error.retryAfter);
-  // Hanging up on a caller that is still sending would reach it as a broken connection.
-  if (statusCode === 413) reply.removeHeader("connection");
   reply.code(statusCode).send({ error: statusCode === 500 ? "The server failed." : error.message });
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { admit } from "./access.js";
+import { withBody } from "./bodies.js";
 import { deleteAllPhotos, deletePhoto, listPhotos, readPhoto, storePhoto } from "./photos.js";
 import { Refusal } from "./refusals.js";
 
@@ -25,9 +26,9 @@ function hasPhotos({ keyHash, standing }) {
 }
 
 export async function photoRoutes(app, { database, settings }) {
-  // The bytes say whether it is a JPEG, whatever they are sent as.
+  // The upload reads its own body, and the bytes say whether it is a JPEG.
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser("*", { parseAs: "buffer" }, async (_request, body) => body);
+  app.addContentTypeParser("*", async () => {});
 
   app.decorateRequest("call", null);
   app.addHook("onRequest", async (request, reply) => {
@@ -41,9 +42,11 @@ export async function photoRoutes(app, { database, settings }) {
     request.call = { ...call, ...(await admit(database, settings.rate, caller)) };
   });
 
-  app.put("/photos/:installId/:photoId", async ({ call, body }) => {
-    if (!body?.subarray(0, JPEG_START.length).equals(JPEG_START)) throw new Refusal(415);
-    await storePhoto(database, { ...call, jpeg: body }, settings.quotas);
+  app.put("/photos/:installId/:photoId", async ({ call, raw }) => {
+    await withBody(raw, async (jpeg) => {
+      if (!jpeg.subarray(0, JPEG_START.length).equals(JPEG_START)) throw new Refusal(415);
+      await storePhoto(database, { ...call, jpeg }, settings.quotas);
+    });
     return { remoteKey: `${call.installId}/${call.photoId}` };
   });
 

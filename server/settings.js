@@ -34,7 +34,6 @@ export function readSettings(environment) {
     trustProxy: data.TRUST_PROXY,
     rate: { limit: data.RATE_LIMIT, windowSeconds: data.RATE_WINDOW_SECONDS },
     quotas: { install: data.INSTALL_QUOTA_MB * MEGABYTE, server: data.SERVER_QUOTA_MB * MEGABYTE },
-    largestPhoto: 10 * MEGABYTE,
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -22,6 +22,12 @@ export function testPhotoStore(createStore) {
     expect(await idsOf(install)).toEqual([photo.photoId]);
   });
 
+  test("a photo whose file has changed comes back as it was last uploaded", async () => {
+    const changed = { ...install, ...anUpload({ photoId: photo.photoId }) };
+    await store.upload(changed);
+    expect([...(await store.download(changed))]).toEqual([...changed.bytes]);
+  });
+
   test("a long list comes in pages, with each photo once", async () => {
     const more = Array.from({ length: 1000 }, () => anUpload());
     for (const one of more) await store.upload({ ...install, ...one });

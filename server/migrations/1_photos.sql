@@ -50,32 +50,37 @@ CREATE FUNCTION store_photo(
   install_quota bigint, server_quota bigint
 ) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
-  had bigint;
-  added bigint;
-  install_bytes bigint;
+  owner installs;
+  added integer;
+  has_room boolean;
+  is_same boolean;
 BEGIN
-  IF NOT EXISTS (SELECT FROM installs WHERE id = install) THEN
+  SELECT * INTO owner FROM installs WHERE id = install;
+  IF NOT FOUND THEN
     INSERT INTO installs (id, key_hash) VALUES (install, caller_hash) ON CONFLICT DO NOTHING;
+    SELECT * INTO STRICT owner FROM installs WHERE id = install;
   END IF;
   -- Asked again here, since another key's first upload may have won while this body was read.
-  PERFORM FROM installs WHERE id = install AND (key_hash IS NULL OR key_hash = caller_hash);
-  IF NOT FOUND THEN
+  IF owner.key_hash <> coalesce(caller_hash, '') THEN
     RAISE SQLSTATE 'DH401';
   END IF;
 
-  INSERT INTO photos (install_id, id, entry_date, jpeg) VALUES (install, photo, day, body)
-    ON CONFLICT DO NOTHING RETURNING bytes INTO added;
-  IF NOT FOUND THEN
-    SELECT bytes INTO had FROM photos WHERE install_id = install AND id = photo FOR UPDATE;
-    UPDATE photos SET jpeg = body, entry_date = coalesce(day, entry_date)
-      WHERE install_id = install AND id = photo AND jpeg <> body RETURNING bytes - had INTO added;
-    IF NOT FOUND THEN
-      RETURN;
-    END IF;
+  -- Asked before writing, since a photo that is rolled back has still taken its room on the disk.
+  SELECT octet_length(body) <= least(install_quota - owner.bytes, server_quota - sum(bytes))
+    INTO has_room FROM totals;
+  IF has_room THEN
+    INSERT INTO photos (install_id, id, entry_date, jpeg) VALUES (install, photo, day, body)
+      ON CONFLICT DO NOTHING RETURNING bytes INTO added;
   END IF;
 
-  install_bytes := count_bytes(install, added);
-  IF install_bytes > install_quota OR (SELECT sum(bytes) FROM totals) > server_quota THEN
+  IF added IS NULL THEN
+    SELECT jpeg = body INTO is_same FROM photos WHERE install_id = install AND id = photo;
+    IF NOT is_same THEN
+      RAISE SQLSTATE 'DH409';
+    ELSIF NOT FOUND AND NOT has_room THEN
+      RAISE SQLSTATE 'DH507';
+    END IF;
+  ELSIF count_bytes(install, added) > install_quota THEN
     RAISE SQLSTATE 'DH507';
   END IF;
 END $$;

@@ -1,6 +1,8 @@
 import { createHash } from "node:crypto";
+import { request } from "node:http";
+import { Readable } from "node:stream";
 import { createHttpPhotoStore } from "../../server/httpPhotoStore";
-import { aJpeg, anInstall, anUpload, eventually } from "../backup";
+import { aJpeg, anInstall, anUpload, eventually, inLanes } from "../backup";
 import { testPhotoStore } from "../photoStoreSuite";
 import { createDatabase } from "./harness";
 
@@ -26,6 +28,7 @@ test.each([
   [400, "the year 0", { entryDate: "0000-01-01" }],
   [401, "a key that is too short", { key: "abc" }],
   [413, "a byte over 10 MB", { bytes: aJpeg(TEN_MB + 1) }],
+  [413, "11 MB with no length given", { bytes: Readable.from([aJpeg(1.1 * TEN_MB)]) }],
   [415, "a PNG", { bytes: Buffer.from("89504e470d0a1a0a", "hex") }],
   [415, "no body", { bytes: undefined }],
 ])("%d for %s, and nothing is stored", async (status, _, fields) => {
@@ -50,14 +53,36 @@ test("a photo of exactly 10 MB is taken, and needs no day", async () => {
   });
 });
 
-test("other bytes under the same id replace the photo, so what was acknowledged reads back", async () => {
+test("a second upload under one id changes nothing, and other bytes are not acknowledged", async () => {
   const call = aCall();
-  const bytes = aJpeg(9000);
   await server.status("PUT", call);
-  expect(await server.status("PUT", { ...call, bytes })).toBe(200);
-  expect(Buffer.from(await (await server.call("GET", call)).arrayBuffer()).equals(bytes)).toBe(
-    true,
-  );
+  expect(await server.status("PUT", { ...call, entryDate: "2026-01-01" })).toBe(200);
+  expect(await server.status("PUT", { ...call, bytes: aJpeg() })).toBe(409);
+
+  expect(await server.holds(call)).toBe(true);
+  expect((await (await server.call("GET", whole(call))).json()).photos).toEqual([
+    { id: call.photoId, entryDate: "2025-03-03" },
+  ]);
+});
+
+test("photos of many sizes, sent at once, take no byte from one another", async () => {
+  const sizes = Array.from({ length: 60 }, (_, index) => 100 + ((index * 7) % 12) * 60_000);
+  const calls = sizes.map((size) => aCall({ bytes: aJpeg(size) }));
+  await inLanes(10, calls, (call) => server.status("PUT", call));
+  for (const call of calls) expect(await server.holds(call)).toBe(true);
+});
+
+test("an upload that is cut off stores nothing", async () => {
+  const { installId, photoId, bytes } = aCall();
+  await database.query("DELETE FROM callers");
+  const sent = request(`${server.url}/photos/${installId}/${photoId}`, { method: "PUT" });
+  sent.on("error", () => {}).write(bytes);
+  await eventually(async () => expect(await database.query("SELECT FROM callers")).toHaveLength(1));
+  sent.destroy();
+
+  // Had the part been stored, the id would now be taken.
+  expect(await server.status("PUT", aCall({ installId, photoId }))).toBe(200);
+  expect(server.log()).not.toContain("aborted");
 });
 
 test("once an install has a key, every call needs it, even after its photos are deleted", async () => {
@@ -74,7 +99,7 @@ test("once an install has a key, every call needs it, even after its photos are 
 
 test("an install that began with no key can upload and delete all, and never be read", async () => {
   const keyless = aCall({ key: null });
-  const claimant = aCall({ installId: keyless.installId, photoId: keyless.photoId });
+  const claimant = { ...keyless, key: anInstall().key };
   for (const call of [keyless, claimant]) {
     expect(await server.status("PUT", call)).toBe(200);
     expect(await server.status("GET", call)).toBe(401);

@@ -69,6 +69,9 @@ async function whenListening(child) {
       await response.arrayBuffer();
       return response.status;
     },
+    /** Whether the photo reads back byte for byte. */
+    holds: async (photo) =>
+      Buffer.from(await (await call("GET", photo)).arrayBuffer()).equals(photo.bytes),
     health: async () => (await fetch(`${url}/health`)).status,
     /** Resolves to the exit status. */
     async stop(signal) {

@@ -66,11 +66,14 @@ test("an install's quota holds under uploads at once, and deleting makes room", 
   expect(await server.status("PUT", refused)).toBe(200);
 });
 
-test("the server's quota counts all installs", async () => {
+test("the server's quota counts all installs, and what it refuses never reaches the disk", async () => {
   const server = await database.startServer({ SERVER_QUOTA_MB: "1" });
   const [first, second] = [anInstall(), anInstall()];
   expect(await putAll(server, thirds(first, 3))).toEqual([200, 200, 200]);
+  const sizeOnDisk = () => database.query("SELECT pg_total_relation_size('photos')");
+  const before = await sizeOnDisk();
   expect(await putAll(server, thirds(second, 1))).toEqual([507]);
+  expect(await sizeOnDisk()).toEqual(before);
   await server.status("DELETE", first);
   expect(await putAll(server, thirds(second, 3))).toEqual([200, 200, 200]);
 });

@@ -65,10 +65,7 @@ test("with one of two servers killed during uploads, every acknowledged photo re
 
   expect(takenByDoomed).toBeGreaterThanOrEqual(20);
   expect(cutOff).toBeGreaterThan(0);
-  for (const call of calls) {
-    const readBack = await (await survivor.call("GET", call)).arrayBuffer();
-    expect(Buffer.from(readBack).equals(call.bytes)).toBe(true);
-  }
+  for (const call of calls) expect(await survivor.holds(call)).toBe(true);
   expect(await database.query("SELECT sum(bytes) FROM totals")).toEqual([{ sum: "36000000" }]);
 });
 
