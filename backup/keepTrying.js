@@ -9,8 +9,9 @@ export const askToTryNow = (tx) => tx.touch(TRY_NOW);
  * Runs `work` whenever there is a connection: at once, and again when one of `tables` changes.
  * Returns the function that stops it.
  *
- * `work({ isRetry, mayGoOn })` resolves to whether it left something that failed, which a later run
- * with `isRetry` should take up. If it throws, nothing at all runs until that retry is due.
+ * `work({ isRetry, mayGoOn, onProgress })` resolves to whether it left something that failed, which
+ * a later run with `isRetry` should take up. If it throws, nothing runs until that retry is due.
+ * The waits grow only while there is no progress: a long transfer is often cut by the phone's sleep.
  */
 export function keepTrying({ database, ports: { lifecycle, network } }, tables, work) {
   let timer = null;
@@ -42,7 +43,7 @@ export function keepTrying({ database, ports: { lifecycle, network } }, tables, 
     const isRetry = isRetryDue;
     isRetryDue = false;
     heldBy = null;
-    const hasFailures = await work({ isRetry, mayGoOn });
+    const hasFailures = await work({ isRetry, mayGoOn, onProgress: () => (failures = 0) });
     if (timer !== null) return;
     if (hasFailures) retryLater();
     else failures = 0;

@@ -16,7 +16,7 @@ const COPIES_PER_COMMIT = 10;
 export function followRecovery(journal) {
   const { database, ports } = journal;
 
-  return keepTrying(journal, [], async ({ mayGoOn }) => {
+  return keepTrying(journal, [], async ({ mayGoOn, onProgress }) => {
     const waiting = await database.read(readWaitingCopies);
     if (waiting.length === 0) return;
     const install = await readSecret(ports, SECRET_NAMES.oldBackup);
@@ -28,6 +28,7 @@ export function followRecovery(journal) {
       try {
         const arrivals = await fetchCopies(journal, install, copies);
         if (!(await database.write((tx) => storeArrivals(journal, tx, arrivals)))) return;
+        onProgress();
       } catch (error) {
         const held = { ...copies[0], state: "waiting", problem: error.reason ?? "unsaved" };
         await database.write((tx) => markCopies(tx, [held]));

@@ -17,7 +17,7 @@ const hasFailed = (photo) => photo.backupState === "failed";
 export function followUploads(journal) {
   const { database, settings } = journal;
 
-  return keepTrying(journal, ["photos"], async ({ isRetry, mayGoOn }) => {
+  return keepTrying(journal, ["photos"], async ({ isRetry, mayGoOn, onProgress }) => {
     const { photoBackup } = settings.getState();
     const install = await (photoBackup ? ensureOwnInstall(journal) : ownInstallOf(journal));
     if (install) await removeUnwantedCopies(journal, install, mayGoOn);
@@ -29,7 +29,7 @@ export function followUploads(journal) {
     for (const photo of await database.read(readQueuedPhotos)) {
       if (hasFailed(photo) && !isRetry) continue;
       if (!(await mayGoOn()) || !isStillOn()) break;
-      await upload(journal, install, photo);
+      if (await upload(journal, install, photo)) onProgress();
     }
     return (await database.read(readQueuedPhotos)).some(hasFailed);
   });
@@ -44,7 +44,7 @@ async function removeUnwantedCopies({ database, ports }, install, mayGoOn) {
   }
 }
 
-/** Throws only what would meet the next photo too. */
+/** True once the copy is made. Throws only what would meet the next photo too. */
 async function upload({ database, ports: { crypto, files, photoStore } }, install, photo) {
   if (!(await database.write((tx) => beginUpload(tx, photo)))) return;
   const fail = (problem) => database.write((tx) => markFailed(tx, photo, problem));
@@ -53,8 +53,11 @@ async function upload({ database, ports: { crypto, files, photoStore } }, instal
   if (bytes === null) return fail("unreadable");
 
   const photoId = await copyIdOf(photo.id, crypto.sha256);
-  await photoStore.upload({ ...install, photoId, entryDate: photo.entryDate, bytes }).then(
-    ({ remoteKey }) => database.write((tx) => markUploaded(tx, photo, remoteKey)),
+  return photoStore.upload({ ...install, photoId, entryDate: photo.entryDate, bytes }).then(
+    async ({ remoteKey }) => {
+      await database.write((tx) => markUploaded(tx, photo, remoteKey));
+      return true;
+    },
     async (error) => {
       await fail(error.reason);
       if (error.reason !== "refused") throw error;

@@ -101,6 +101,22 @@ test.each(["offline", "refuse"])(
   },
 );
 
+test("a photo that gets through starts the waits again from 5 s", async () => {
+  const cutOff = new PhotoStoreError("unreachable");
+  upload
+    .mockRejectedValueOnce(cutOff)
+    .mockResolvedValueOnce({ remoteKey: "kept" })
+    .mockRejectedValueOnce(cutOff);
+  await turnBackupOn(journal);
+  await aMoment();
+  await storePhotos(journal, [MONDAY, TUESDAY]);
+  await expectStates(journal, ["pending", "failed"]);
+  await aMoment();
+  jest.advanceTimersByTime(5000);
+  await eventually(() => expect(upload).toHaveBeenCalledTimes(3));
+  await expectNextTryAfter(5);
+});
+
 test("Retry-After holds through a change of network", async () => {
   await turnBackupOn(journal);
   upload.mockRejectedValueOnce(new PhotoStoreError("busy", { retryAfter: 90_000 }));

@@ -1,5 +1,4 @@
-import { PROBLEM_WORDS, backedUpText } from "../../domain/backup/words";
-import { counted } from "../../domain/text";
+import { backedUpText, failedText } from "../../domain/backup/words";
 import { TransferCard } from "./TransferCard";
 
 export function BackupProgress({ tally }) {
@@ -14,9 +13,7 @@ export function BackupProgress({ tally }) {
       status={
         isFinished ? "New photos are copied as you add them." : "Copying while Dayhue is open."
       }
-      troubles={problems.map(
-        ({ problem, count }) => `${counted(count, "photo")} failed. ${PROBLEM_WORDS[problem]}`,
-      )}
+      troubles={problems.map(failedText)}
     />
   );
 }

@@ -2,11 +2,11 @@ import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import { StyleSheet, View } from "react-native";
 import { tryBackupNow } from "../../actions/backup";
 import { space } from "../../design";
+import { OFFLINE } from "../../domain/backup/words";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { usePerform } from "../../hooks/usePerform";
 import { Button, Card, Icon, Meter, Text } from "../ui";
 
-const OFFLINE = "Waiting for a connection.";
 const RETRYING = "Dayhue will try again by itself.";
 
 /** Photos on their way up or down. `troubles` are sentences. `status` gives way to any wait. */

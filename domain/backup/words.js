@@ -1,4 +1,4 @@
-import { withThousands } from "../text";
+import { counted, withThousands } from "../text";
 
 export const PROBLEM_WORDS = {
   unreachable: "The backup could not be reached.",
@@ -10,9 +10,14 @@ export const PROBLEM_WORDS = {
   unsaved: "Your phone may be out of space.",
 };
 
+export const OFFLINE = "Waiting for a connection.";
+
 const partText = (part, whole) => `${withThousands(part)} of ${withThousands(whole)}`;
 
 export const backedUpText = ({ uploaded, total }) =>
   total === 0 ? "No photos yet" : `${partText(uploaded, total)} backed up`;
+
+export const failedText = ({ problem, count }) =>
+  `${counted(count, "photo")} failed. ${PROBLEM_WORDS[problem]}`;
 
 export const returnedText = ({ returned, total }) => `${partText(returned, total)} back`;

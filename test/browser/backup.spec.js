@@ -32,8 +32,12 @@ test("a failure says why, Try now mends it, and turning off offers to remove the
     await page.clock.fastForward(10_000);
     expect(await app.query("SELECT photoId FROM photoCopies WHERE failures < 3")).toEqual([]);
   }).toPass();
+  await app.button("Back").click();
+  const row = page.getByRole("button", { name: /^Photo backup/ });
+  await expect(row).toContainText("0 of 2 backed up 2 photos failed. The backup turned");
   await app.setPhone({ backup: "ok" });
   await app.button("Try now").click();
+  await row.click();
   await expect(app.heading("2 of 2 backed up")).toBeVisible();
 
   await page.getByRole("button", { name: /^Recovery code/ }).click();
