@@ -7,14 +7,11 @@ import { useLongWork } from "./useLongWork";
 
 const NOT_EXPORTED = "The export could not be made. Your phone may be out of space.";
 
-const readyQuestion = (index, count) => ({
-  title: count === 1 ? "Your export is ready" : `Part ${index + 1} of ${count} is ready`,
-  message:
-    count === 1
-      ? "Choose where to keep it."
-      : "Your photos need more than one file. Keep every part: each brings back its own photos.",
+const READY = {
+  title: "Your export is ready",
+  message: "Choose where to keep it.",
   action: "Share",
-});
+};
 
 /** `save(kind)` writes an export and hands it to the share sheet. */
 export function useExport() {
@@ -26,14 +23,10 @@ export function useExport() {
     let wasAway = false;
     const unsubscribe = lifecycle.subscribe(() => (wasAway = true));
     try {
-      const parts = await writeExport(journal, kind, report);
+      const { uri, ...type } = await writeExport(journal, kind, report);
       await report("Ready to share", 1);
-      for (const [index, { uri, ...type }] of parts.entries()) {
-        // The app may have locked meanwhile. A question waits under the lock; a share sheet would not.
-        const asks = wasAway || parts.length > 1;
-        if (asks && !(await confirm(readyQuestion(index, parts.length)))) return;
-        await shareSheet.offer(uri, type);
-      }
+      // The app may have locked meanwhile. A question waits under the lock; a share sheet would not.
+      if (!wasAway || (await confirm(READY))) await shareSheet.offer(uri, type);
     } catch (error) {
       if (!(error instanceof Cancelled)) warn(NOT_EXPORTED);
     } finally {

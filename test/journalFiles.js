@@ -28,7 +28,7 @@ export async function givePictures({ ports: { files } }, photos) {
 }
 
 export async function exported(journal, kind) {
-  const [{ uri }] = await writeExport(journal, kind);
+  const { uri } = await writeExport(journal, kind);
   return readFileSync(uri);
 }
 

@@ -4,14 +4,17 @@ import { UNREADABLE } from "./limits";
 
 const CHUNK = 262_144;
 
-/** Gives `take(bytes, isLast)` a span of the file, in order. */
-export async function eachChunk(file, { start, length, step = CHUNK }, report, take) {
-  if (start + length > file.size) throw new Refusal(UNREADABLE.damaged);
-  for (let done = 0; done < length; done += step) {
-    await report("Reading the file", done / length);
-    take(await file.read(start + done, Math.min(step, length - done)), done + step >= length);
-  }
-}
+export const READING = "Reading the file";
+
+export const asUtf8 = (text) => new TextEncoder().encode(text);
+
+export const textOfFile = (file, report) =>
+  textFrom(async (take) => {
+    for (let done = 0; done < file.size; done += CHUNK) {
+      await report(READING, done / file.size);
+      take(await file.read(done, CHUNK));
+    }
+  });
 
 /** The text of the chunks that `feed(take)` gives. Any that is not UTF-8 is refused, not garbled. */
 export async function textFrom(feed) {

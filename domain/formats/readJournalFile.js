@@ -1,12 +1,11 @@
 import { unwatched } from "../progress";
 import { Refusal } from "../refusal";
 import { checkExport } from "./checkExport";
-import { eachChunk, textFrom } from "./chunks";
+import { textOfFile } from "./chunks";
 import { MOST_BYTES, UNREADABLE } from "./limits";
 import { parseJson } from "./parseJson";
 import { READERS } from "./readers";
-import { isZip } from "./zipDirectory";
-import { openZip } from "./zipReader";
+import { isZip, openZip } from "./zipReader";
 
 /**
  * Knows a file by its content, reads it, and checks every record. Gives `{ source, records,
@@ -33,8 +32,7 @@ async function contentOf(file, report) {
   if (await isZip(file)) return { members: await openZip(file, report) };
   if (file.size > MOST_BYTES) throw new Refusal(UNREADABLE.tooLarge);
 
-  const whole = { start: 0, length: file.size };
-  const text = await textFrom((take) => eachChunk(file, whole, report, take));
+  const text = await textOfFile(file, report);
   if (!/\S/.test(text)) throw new Refusal(UNREADABLE.empty);
   return /^\s*[[{]/.test(text) ? { json: parseJson(text) } : { text };
 }

@@ -1,28 +1,26 @@
-import { Inflate, ZipPassThrough } from "fflate";
-import { unwatched } from "../progress";
+// This build of zip.js is plain JavaScript, since a phone has neither WebAssembly nor workers.
+// Its version is pinned: later ones hold an `import()` that Hermes will not compile.
+import { Reader, ZipReader } from "@zip.js/zip.js/index-native.js";
+import { Cancelled, unwatched } from "../progress";
 import { Refusal } from "../refusal";
-import { eachChunk, textFrom } from "./chunks";
-import { MOST_BYTES, UNREADABLE } from "./limits";
-import { readDirectory, startOf } from "./zipDirectory";
+import { READING, textFrom } from "./chunks";
+import { MOST_BYTES, MOST_GROWTH, MOST_MEMBERS, UNREADABLE } from "./limits";
 
 const STORED = 0;
 const DEFLATED = 8;
-// Deflated bytes can grow a thousandfold, so they are taken in small bites.
-const DEFLATED_CHUNK = 32_768;
+const ENTRIES_PER_STEP = 250;
+// No member's name is ever used as a path, so an odd one is no reason to turn a journal away.
+const OPTIONS = { useWebWorkers: false, strictness: "tolerant" };
+
+export const isZip = async (file) =>
+  String.fromCharCode(...(await file.read(0, 4))) === "PK\x03\x04";
 
 /** A zip's members as `{ name, size, text(), bytes() }`. Each is read only when it is asked for. */
 export async function openZip(file, report) {
-  return (await readDirectory(file)).map((member) => ({
-    name: member.name,
-    size: member.size,
-    text: (reportTo = report) => textFrom((take) => unpack(file, member, reportTo, take)),
-    async bytes() {
-      requireReadable(member);
-      const bytes = new Uint8Array(member.size);
-      await unpack(file, member, unwatched, (chunk, at) => bytes.set(chunk, at));
-      return bytes;
-    },
-  }));
+  const entries = await entriesOf(file, report).catch(refuse);
+  const unpacked = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  if (unpacked > file.size + MOST_GROWTH) throw new Refusal(UNREADABLE.zipTooLarge);
+  return entries.map((entry) => memberOf(entry, report));
 }
 
 export const fileNameOf = ({ name }) => name.split("/").at(-1);
@@ -31,50 +29,58 @@ export const fileNameOf = ({ name }) => name.split("/").at(-1);
 export const memberNamed = (members, name) =>
   members?.find((member) => fileNameOf(member) === name);
 
-function requireReadable({ size, isEncrypted, method }) {
-  if (size > MOST_BYTES) throw new Refusal(UNREADABLE.tooLarge);
-  if (isEncrypted || ![STORED, DEFLATED].includes(method)) throw new Refusal(UNREADABLE.zipLocked);
+async function entriesOf({ size, read }, report) {
+  // A copy, since zip.js takes the bytes to begin where their buffer does.
+  const readUint8Array = async (start, length) => new Uint8Array(await read(start, length));
+  const reader = Object.assign(new Reader(), { size, readUint8Array });
+  const entries = [];
+  for await (const entry of new ZipReader(reader, OPTIONS).getEntriesGenerator()) {
+    if (entries.push(entry) > MOST_MEMBERS) throw new Refusal(UNREADABLE.zipTooLarge);
+    if (entries.length % ENTRIES_PER_STEP === 0) await report(READING, entry.offset / size);
+  }
+  return entries;
 }
 
-async function unpack(file, member, report, take) {
-  requireReadable(member);
-  const checksum = createChecksum();
-  let size = 0;
-  function accept(chunk) {
-    if (size + chunk.length > member.size) throw new Refusal(UNREADABLE.damaged);
-    // The sum is the slow part, and a restore reads each photo twice.
-    if (!member.isSound) checksum.add(chunk);
-    take(chunk, size);
-    size += chunk.length;
+function memberOf(entry, report) {
+  const size = entry.uncompressedSize;
+  // The checksum is the slow part, and a restore reads each photo twice.
+  let isSound = false;
+
+  async function unpack(reportTo, take) {
+    requireReadable(entry);
+    let done = 0;
+    async function write(chunk) {
+      await reportTo(READING, done / size);
+      take(chunk, done);
+      done += chunk.length;
+    }
+    // Closing a stream that has failed would hide why it did.
+    const options = { checkSignature: !isSound, preventClose: true };
+    await entry.getData(new WritableStream({ write }), options).catch(refuse);
+    isSound = true;
   }
 
-  const span = { start: await startOf(file, member), length: member.packedSize };
-  if (member.method === STORED) await eachChunk(file, span, report, accept);
-  else await eachChunk(file, { ...span, step: DEFLATED_CHUNK }, report, inflatingTo(accept));
-
-  member.isSound ||= size === member.size && checksum.end() === member.crc;
-  if (!member.isSound) throw new Refusal(UNREADABLE.damaged);
-}
-
-function inflatingTo(take) {
-  const inflate = new Inflate(take);
-  return (chunk, isLast) => {
-    try {
-      inflate.push(chunk, isLast);
-    } catch {
-      throw new Refusal(UNREADABLE.damaged);
-    }
-  };
-}
-
-/** fflate offers its CRC-32 as that of a member being written. */
-function createChecksum() {
-  const member = Object.assign(new ZipPassThrough(""), { ondata() {} });
   return {
-    add: (chunk) => member.push(chunk),
-    end() {
-      member.push(new Uint8Array(0), true);
-      return member.crc >>> 0;
+    name: entry.filename.replaceAll("\\", "/"),
+    size,
+    text: (reportTo = report) => textFrom((take) => unpack(reportTo, take)),
+    async bytes() {
+      requireReadable(entry);
+      const bytes = new Uint8Array(size);
+      await unpack(unwatched, (chunk, at) => bytes.set(chunk, at));
+      return bytes;
     },
   };
+}
+
+function requireReadable({ uncompressedSize, encrypted, compressionMethod }) {
+  if (uncompressedSize > MOST_BYTES) throw new Refusal(UNREADABLE.tooLarge);
+  if (encrypted || ![STORED, DEFLATED].includes(compressionMethod)) {
+    throw new Refusal(UNREADABLE.zipLocked);
+  }
+}
+
+function refuse(cause) {
+  if (cause instanceof Refusal || cause instanceof Cancelled) throw cause;
+  throw new Refusal(UNREADABLE.damaged, { cause });
 }

@@ -132,7 +132,7 @@ describe("past the limits", () => {
 
   test("a file is refused by its size, before it is read", async () => {
     await expect(readJournalFile({ ...aFile(text), size: 251e6 })).rejects.toThrow("250 MB");
-    await expect(readJournalFile({ ...aFile(archive), size: 5e9 })).rejects.toThrow("4 GB");
+    await expect(read(claiming(2e9))).rejects.toThrow("1,000 MB more once unpacked");
     await expect(read(claiming(251e6))).rejects.toThrow("250 MB");
   });
 

@@ -31,21 +31,13 @@ async function csvRowsOf(lists) {
   return Papa.parse(text, { skipEmptyLines: true }).data;
 }
 
-async function archivePartsOf(lists, options, onWrite) {
-  const parts = [];
-  await writeArchive(
-    await checkExport(anExport(lists)),
-    { ...OPTIONS, ...options },
-    async (fill) => {
-      const chunks = [];
-      await fill(async (chunk) => {
-        chunks.push(chunk);
-        onWrite?.(chunk);
-      });
-      parts.push(unzipSync(Buffer.concat(chunks)));
-    },
-  );
-  return parts;
+async function archiveOf(lists, options, onWrite) {
+  const chunks = [];
+  await writeArchive(await checkExport(anExport(lists)), { ...OPTIONS, ...options }, (chunk) => {
+    chunks.push(chunk);
+    onWrite?.(chunk);
+  });
+  return unzipSync(Buffer.concat(chunks));
 }
 
 function aDay({ tag = "work", place = "Office", habit = "Water", noteHtml }) {
@@ -75,7 +67,7 @@ test("text that a spreadsheet would run stays text", async () => {
 test("an archive's pages read as a journal, and show its photos", async () => {
   const photo = aPhoto(DATE);
   const noteHtml = "<h2>Wins</h2><ul><li>A <b>long </b>walk</li><li><i>Soup</i></li></ul>Bed.";
-  const [members] = await archivePartsOf({ ...aDay({ noteHtml }), photos: [photo] });
+  const members = await archiveOf({ ...aDay({ noteHtml }), photos: [photo] });
   expect(strFromU8(members["Journal 2025.md"]).split("\n\n")).toEqual([
     "# 2025",
     "## Monday, March 3, 2025",
@@ -106,16 +98,6 @@ test("each photo is written out before the next is read", async () => {
   const steps = [];
   const readPhoto = () => steps.push("read") && OPTIONS.readPhoto();
   const onWrite = ({ length }) => length === PHOTO_BYTES && steps.push("write");
-  await archivePartsOf({ photos }, { readPhoto }, onWrite);
+  await archiveOf({ photos }, { readPhoto }, onWrite);
   expect(steps).toEqual(photos.flatMap(() => ["read", "write"]));
-});
-
-test.each([
-  { bytes: 2 * PHOTO_BYTES, photos: 100 },
-  { bytes: Infinity, photos: 2 },
-])("photos past %o go into further parts, each with the journal", async (largest) => {
-  const parts = await archivePartsOf({ photos }, { largest });
-  const held = (members) => photos.flatMap(({ localUri }, i) => (members[localUri] ? [i] : []));
-  expect(parts.map(held)).toEqual([[0, 1], [2, 3], [4]]);
-  expect(parts.every((members) => members["dayhue.json"])).toBe(true);
 });
