@@ -17,5 +17,11 @@ export const MOODS = [
 /** The step for a rating, or the nearest one for an average. */
 export const moodOf = (rating) => MOODS[Math.round(rating) - 1];
 
+/** Null for a day that is not rated. */
+export const colorOfRating = (rating) => (rating ? moodOf(rating).color : null);
+
+/** "7 · Good". */
+export const ratingText = (rating) => `${rating} · ${moodOf(rating).word}`;
+
 export const spokenRating = (rating) =>
   rating ? `${rating} of 10, ${moodOf(rating).word}` : "not rated";

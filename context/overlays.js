@@ -3,6 +3,8 @@ import { create } from "zustand";
 /** `stack` holds the ids of the open sheets and dialogs, the top one last. */
 export const useOverlays = create(() => ({ stack: [], question: null }));
 
+export const useHasOverlay = () => useOverlays(({ stack }) => stack.length > 0);
+
 /** Returns the function that takes the overlay off again. */
 export function stackOverlay(id) {
   useOverlays.setState(({ stack }) => ({ stack: [...stack, id] }));

@@ -14,3 +14,10 @@ export function distanceText(date, today) {
   else if (months >= 2) distance = counted(months, "month");
   return days < 0 ? `${distance} ago` : `In ${distance}`;
 }
+
+/** For a day that is being filled in, where the exact count helps: "45 days ago". */
+export function daysAgoText(date, today) {
+  const days = toDay(today) - toDay(date);
+  if (days <= 1) return distanceText(date, today);
+  return days < 100 ? `${days} days ago` : "Earlier";
+}

@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { bookmarkDay, rateDay } from "../actions/entries";
 import { useToday } from "../context/journal";
 import { announce } from "../context/toasts";
-import { isDate, shiftDate } from "../domain/days";
+import { isDate } from "../domain/days";
 import { entryQuery } from "../storage/entries";
 import { useLiveQuery } from "./useLiveQuery";
 import { usePerform } from "./usePerform";
@@ -20,7 +20,6 @@ export function useDay(date) {
     entry,
     today,
     showDate,
-    step: (days) => showDate(shiftDate(date, days)),
     toggleBookmark: () => perform(bookmarkDay, date, !entry?.bookmarked),
     async rate(rating) {
       const undo = { label: "Undo", onPress: () => perform(rateDay, date, entry.rating) };

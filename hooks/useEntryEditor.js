@@ -7,9 +7,9 @@ import { hasContent } from "../domain/entries/entry";
 import { whatErasingTakes } from "../domain/entries/words";
 import { hasWords } from "../domain/notes/text";
 import { useClose } from "./useClose";
-import { useTypedNote } from "./useNoteText";
 import { usePerform } from "./usePerform";
 import { useRatingField } from "./useRatingField";
+import { useTypedNote } from "./useTypedNote";
 
 export function useEntryEditor(entry) {
   const { date } = entry;

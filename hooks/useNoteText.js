@@ -1,14 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useStore } from "zustand";
 import { leaveNote, readNote, typeNote, typedNotesOf } from "../actions/notes";
 import { useJournal } from "../context/journal";
 import { noteToStore } from "../domain/notes/text";
 import { usePerform } from "./usePerform";
-
-/** Picks from the day's `{ html, isStored, hasFailed }`, which is undefined until a key is typed. */
-export const useTypedNote = (date, pick) =>
-  useStore(typedNotesOf(useJournal()), (notes) => notes[date] && pick(notes[date]));
 
 /**
  * Keeps one editor in step with its day's note. `show(html)` is called only for text that came

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { periodOf } from "../domain/periods";
 import { ticksOf } from "../domain/stats/axis";
-import { habitSubject, subjectKey, tagSubject } from "../domain/stats/subjects";
+import { habitSubject, tagOrHabitOf, tagSubject } from "../domain/stats/subjects";
 import { countsAlong, trendOf } from "../domain/stats/trend";
 import { tagsQuery } from "../storage/tags";
 import { useCalendarWords } from "./useCalendarWords";
@@ -30,8 +30,7 @@ export function useTrend({ unit, range, span, moodDays, histories }) {
   }, [unit, range, span, moodDays, grain, weekStart, formats]);
 
   const marks = useMemo(() => {
-    const tag = tags?.find(({ id }) => subjectKey("tag", id) === markedKey);
-    const history = histories.find(({ habit }) => subjectKey("habit", habit.id) === markedKey);
+    const { tag, history } = tagOrHabitOf(markedKey, { tags, histories });
     const subject = tag ? tagSubject(tag, moodDays) : history && habitSubject(history, range);
     if (!subject) return null;
     const counts = countsAlong(points, subject.days);

@@ -10,8 +10,7 @@ import { returnedText } from "../../domain/backup/words";
 import { useBackup } from "../../hooks/useBackup";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { recoveryTallyQuery } from "../../storage/photoRecovery";
-import { Fact } from "../data/Fact";
-import { NotFoundPage, Page, PageHeader, Row, Rows, SwitchRow } from "../ui";
+import { Fact, NotFoundPage, Page, PageHeader, Row, Rows, SwitchRow } from "../ui";
 import { BackupProgress } from "./BackupProgress";
 import { RecoveryCodeDialog } from "./RecoveryCodeDialog";
 

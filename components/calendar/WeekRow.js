@@ -1,13 +1,14 @@
 import { View } from "react-native";
-import { moodOf } from "../../constants/moods";
+import { ratingText } from "../../constants/moods";
 import { themedStyles } from "../../context/appearance";
 import { useDateFormats } from "../../context/journal";
 import { TARGET, radius, space } from "../../design";
 import { dailiesText } from "../../domain/dayMarks";
 import { toDay, weekdayOf } from "../../domain/days";
+import { dotted } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { EventLines } from "../events";
-import { PhotoRow } from "../timeline";
+import { PhotoRow } from "../photos";
 import { Text, Touchable } from "../ui";
 import { DayTile } from "./DayTile";
 
@@ -19,9 +20,7 @@ export function WeekRow({ date, marks, preview, isToday }) {
   const day = toDay(date);
   const { rating, dailies, occurrences = [] } = marks ?? {};
   const { noteStart = "", photos = [] } = preview ?? {};
-  const summary = [rating && `${rating} · ${moodOf(rating).word}`, dailies && dailiesText(dailies)]
-    .filter(Boolean)
-    .join(" · ");
+  const summary = dotted([rating && ratingText(rating), dailies && dailiesText(dailies)]);
   const isBlank = !summary && !noteStart && occurrences.length === 0;
   const photosWidth = Math.min(photos.length, MOST_PHOTOS) * (TARGET + space.sm) - space.sm;
 

@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from "react";
-import { moodOf, spokenRating } from "../../constants/moods";
+import { colorOfRating, spokenRating } from "../../constants/moods";
 import { usePageWidths } from "../../context/appearance";
 import { useDateFormats } from "../../context/journal";
-import { partsOf, toDate } from "../../domain/days";
+import { toDate, yearText } from "../../domain/days";
 import { periodsIn } from "../../domain/periods";
 import { counted } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
@@ -28,10 +28,7 @@ export function YearInPixels({ year, pointedDay, onPoint }) {
     () => ({ left: LEFT, top: TOP, stepX: (columnWidth - LEFT) / 12, stepY: ROW, rows: 31 }),
     [columnWidth],
   );
-  const colorOf = useCallback(
-    (day) => (ratings?.has(day) ? moodOf(ratings.get(day)).color : null),
-    [ratings],
-  );
+  const colorOf = useCallback((day) => colorOfRating(ratings?.get(day)), [ratings]);
 
   return (
     <>
@@ -42,7 +39,7 @@ export function YearInPixels({ year, pointedDay, onPoint }) {
         onPoint={onPoint}
       />
       <DayCells
-        label={`Year in Pixels, ${partsOf(from).year}${ratings ? `: ${counted(ratings.size, "day")} rated` : ""}`}
+        label={`Year in Pixels, ${yearText(from)}${ratings ? `: ${counted(ratings.size, "day")} rated` : ""}`}
         columns={months}
         frame={frame}
         colorOf={colorOf}

@@ -2,7 +2,7 @@ import Grid from "lucide-react-native/icons/grid-3x3";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
-import { partsOf } from "../../domain/days";
+import { yearText } from "../../domain/days";
 import { MoodLegend } from "../mood";
 import { PeriodPager, TextButton } from "../ui";
 import { SmallMonths } from "./SmallMonths";
@@ -15,7 +15,7 @@ export function YearView({ place, showsPixels, onSwitch }) {
       <PeriodPager
         unit="year"
         day={day}
-        title={`${partsOf(day).year} in ${showsPixels ? "pixels" : "months"}`}
+        title={`${yearText(day)} in ${showsPixels ? "pixels" : "months"}`}
         onChange={place.goTo}
       />
       <View style={styles.key}>

@@ -1,6 +1,8 @@
 import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useAppearance } from "../../context/appearance";
+import { daysIn, isWithin } from "../../domain/periods";
+import { ColoredShapes } from "./ColoredShapes";
 import { ScrubArea } from "./ScrubArea";
 import { roundedRect } from "./shapes";
 
@@ -26,7 +28,7 @@ export function DayCells({
   const { left, top, stepX, stepY, rows } = frame;
   const size = { width: left + columns.length * stepX, height: top + rows * stepY };
   const pointedColumn = columns.findIndex(
-    ({ from, to }) => pointedDay !== null && pointedDay >= from && pointedDay <= to,
+    (column) => pointedDay !== null && isWithin(column, pointedDay),
   );
 
   const atDay =
@@ -34,7 +36,7 @@ export function DayCells({
     ({ x, y }) => {
       const column = columns[Math.floor((x - left + GAP / 2) / stepX)];
       const day = column && column.from + Math.floor((y - top + GAP / 2) / stepY) - column.firstRow;
-      if (column && day >= column.from && day <= column.to) handle(day);
+      if (column && isWithin(column, day)) handle(day);
     };
 
   return (
@@ -63,14 +65,10 @@ export function DayCells({
 
 const Cells = memo(function Cells({ columns, frame, colorOf, blank }) {
   const draw = cellDrawer(frame);
-  const paths = {};
-  columns.forEach((column, index) => {
-    for (let day = column.from; day <= column.to; day++) {
-      const color = colorOf(day) ?? blank;
-      paths[color] = (paths[color] ?? "") + draw(column, index, day);
-    }
-  });
-  return Object.entries(paths).map(([color, path]) => <Path key={color} d={path} fill={color} />);
+  const shapes = columns.flatMap((column, index) =>
+    daysIn(column).map((day) => [colorOf(day) ?? blank, draw(column, index, day)]),
+  );
+  return <ColoredShapes shapes={shapes} />;
 });
 
 function cellDrawer({ left, top, stepX, stepY }) {

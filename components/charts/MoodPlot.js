@@ -4,6 +4,7 @@ import { moodOf } from "../../constants/moods";
 import { useAppearance, usePageWidths } from "../../context/appearance";
 import { faded } from "../../design";
 import { AxisLabel } from "./AxisLabel";
+import { ColoredShapes } from "./ColoredShapes";
 import { ScrubArea } from "./ScrubArea";
 import { brokenLine, disc, roundedRect } from "./shapes";
 
@@ -96,9 +97,7 @@ const MoodLine = memo(function MoodLine({ points, scale, colors }) {
     ({ average }, index) =>
       average && { x: scale.xOf(index), y: yOf(average), color: moodOf(average).color },
   );
-  const dots = {};
-  for (const { x, y, color } of spots.filter(Boolean))
-    dots[color] = (dots[color] ?? "") + dot(x, y);
+  const dots = spots.filter(Boolean).map(({ x, y, color }) => [color, dot(x, y)]);
 
   return (
     <>
@@ -109,15 +108,7 @@ const MoodLine = memo(function MoodLine({ points, scale, colors }) {
         strokeLinejoin="round"
         strokeWidth={isCrowded ? 1 : 1.5}
       />
-      {Object.entries(dots).map(([color, path]) => (
-        <Path
-          key={color}
-          d={path}
-          fill={color}
-          stroke={colors.card}
-          strokeWidth={isCrowded ? 0 : 1.5}
-        />
-      ))}
+      <ColoredShapes shapes={dots} stroke={colors.card} strokeWidth={isCrowded ? 0 : 1.5} />
     </>
   );
 });

@@ -1,9 +1,9 @@
 export { AxisLabel } from "./AxisLabel";
 export { BarRow } from "./BarRow";
+export { ColoredShapes } from "./ColoredShapes";
 export { ColumnChart } from "./ColumnChart";
 export { DayCells } from "./DayCells";
 export { DayReadout } from "./DayReadout";
 export { MoodPlot } from "./MoodPlot";
 export { roundedRect } from "./shapes";
-export { ScrubArea } from "./ScrubArea";
 export { YearHeatmap } from "./YearHeatmap";

@@ -1,9 +1,6 @@
 const tenths = (length) => Math.round(length * 10) / 10;
 
-/**
- * Makes `(x, y) => path` for a rounded rectangle of one size. Many joined into one SVG path draw
- * far faster than a view each.
- */
+/** Makes `(x, y) => path` for a rounded rectangle of one size. */
 export function roundedRect(width, height, radius) {
   const r = tenths(Math.min(radius, width / 2, height / 2));
   const [w, h] = [tenths(width - 2 * r), tenths(height - 2 * r)];

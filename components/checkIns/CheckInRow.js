@@ -4,11 +4,8 @@ import { StyleSheet } from "react-native";
 import { useToday } from "../../context/journal";
 import { space } from "../../design";
 import { toDay } from "../../domain/days";
-import { isListedOn, standingOn, weekProgressOn } from "../../domain/habits/day";
-import { planOn } from "../../domain/habits/plans";
-import { streakOf } from "../../domain/habits/streak";
-import { LOOK_WORDS, scheduleText, streakText, weekProgressText } from "../../domain/habits/words";
-import { isWithin, weekOf } from "../../domain/periods";
+import { standingOn } from "../../domain/habits/day";
+import { habitDayText } from "../../domain/habits/words";
 import { useCalendarWords } from "../../hooks/useCalendarWords";
 import { useCheckIn } from "../../hooks/useCheckIn";
 import { HabitLabel } from "../habits";
@@ -21,7 +18,7 @@ export const CheckInRow = memo(function CheckInRow({ history, date }) {
   const { habit } = history;
   const { tick, toggleDone, setCount } = useCheckIn(habit.id);
   const [hasSheet, setHasSheet] = useState(false);
-  const detail = detailOf(history, toDay(date), toDay(useToday()), useCalendarWords());
+  const detail = habitDayText(history, toDay(date), toDay(useToday()), useCalendarWords());
   const standing = standingOn(history, toDay(date));
   const { look, count, target } = standing;
   const takeOneBack = () => setCount(date, count - 1);
@@ -63,21 +60,6 @@ export const CheckInRow = memo(function CheckInRow({ history, date }) {
     </SwipeRow>
   );
 });
-
-/** "5 of 8 · 2 of 3 this week · 4 in a row", or the schedule when there is nothing to tell yet. */
-function detailOf(history, day, today, calendar) {
-  const { look, count, target } = standingOn(history, day);
-  const week = weekProgressOn(history, day, calendar.weekStart);
-  const streak = day === today ? streakOf(history) : 0;
-  const facts = [
-    look === "skipped" && LOOK_WORDS.skipped,
-    !isListedOn(history, day) && (look === "done" ? "Extra" : LOOK_WORDS.rest),
-    look !== "skipped" && Math.max(target, count) > 1 && `${count} of ${target}`,
-    week && weekProgressText(week, isWithin(weekOf(today, calendar.weekStart), day)),
-    streak > 0 && streakText(streak),
-  ];
-  return facts.filter(Boolean).join(" · ") || scheduleText(planOn(history.habit, day), calendar);
-}
 
 const styles = StyleSheet.create({
   habit: { flex: 1, paddingRight: space.xs, paddingVertical: 10 },

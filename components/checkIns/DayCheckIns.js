@@ -4,9 +4,9 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { toDay } from "../../domain/days";
-import { isListedOn } from "../../domain/habits/day";
-import { countOn } from "../../domain/habits/log";
+import { isToTickOn } from "../../domain/habits/day";
 import { progressOn } from "../../domain/habits/tally";
+import { progressText } from "../../domain/habits/words";
 import { useHabitHistories } from "../../hooks/useHabitHistories";
 import { Heading, Icon, IconTile, Row, Rows, useIsPastFirstFrame } from "../ui";
 import { CheckInRow } from "./CheckInRow";
@@ -21,15 +21,17 @@ export function DayCheckIns({ date }) {
   if (!histories) return null;
 
   const day = toDay(date);
-  const belongs = (history) => isListedOn(history, day) || countOn(history.log, day) > 0;
-  const waiting = histories.filter((history) => !belongs(history) && !history.habit.archived);
+  const waiting = histories.filter(
+    (history) => !isToTickOn(history, day) && !history.habit.archived,
+  );
   // Always in one order, so that a tick which makes a habit due moves no row under the finger.
-  const shown = histories.filter((one) => belongs(one) || (showsAll && waiting.includes(one)));
-  const { completed, total } = progressOn(histories, day);
+  const shown = histories.filter(
+    (one) => isToTickOn(one, day) || (showsAll && waiting.includes(one)),
+  );
 
   return (
     <>
-      <Heading spaced title="Dailies" aside={total > 0 && `${completed} of ${total} done`} />
+      <Heading spaced title="Dailies" aside={progressText(progressOn(histories, day))} />
       <Rows>
         {shown.slice(0, rowsDrawn).map((history) => (
           <CheckInRow key={history.habit.id} history={history} date={date} />

@@ -5,11 +5,11 @@ import { useToday } from "../../context/journal";
 import { toDay } from "../../domain/days";
 import { standingOn } from "../../domain/habits/day";
 import { streakOf } from "../../domain/habits/streak";
-import { LOOK_WORDS, scheduleText, streakText } from "../../domain/habits/words";
+import { recentDaysTo } from "../../domain/habits/tally";
+import { scheduleText, spokenStandings, streakText } from "../../domain/habits/words";
 import { daysIn } from "../../domain/periods";
 import { openHabit } from "../../hooks/navigation";
 import { useCalendarWords } from "../../hooks/useCalendarWords";
-import { RECENT_DAYS } from "../../hooks/useDailies";
 import { HabitLabel } from "../habits";
 import { Card, Text } from "../ui";
 import { Strip } from "./Strip";
@@ -20,13 +20,11 @@ export const StreakCard = memo(function StreakCard({ history }) {
   const { cardWidth } = usePageWidths();
   const schedule = scheduleText(habit, useCalendarWords());
   const streak = streakOf(history);
-  const standings = daysIn({ from: today - RECENT_DAYS + 1, to: today }).map((day) =>
-    standingOn(history, day),
-  );
+  const standings = daysIn(recentDaysTo(today)).map((day) => standingOn(history, day));
 
   return (
     <Card
-      label={`${habit.name}, ${schedule}, ${streakText(streak)}. ${summaryOf(standings)}`}
+      label={`${habit.name}, ${schedule}, ${streakText(streak)}. ${spokenStandings(standings)}`}
       onPress={() => openHabit(habit.id)}
     >
       <HabitLabel habit={habit} detail={schedule}>
@@ -41,14 +39,6 @@ export const StreakCard = memo(function StreakCard({ history }) {
     </Card>
   );
 });
-
-function summaryOf(standings) {
-  const counts = Object.entries(LOOK_WORDS).flatMap(([look, word]) => {
-    const days = standings.filter((standing) => standing.look === look).length;
-    return days > 0 ? `${days} ${word.toLowerCase()}` : [];
-  });
-  return `Last ${RECENT_DAYS} days: ${counts.join(", ")}`;
-}
 
 const styles = StyleSheet.create({
   streak: { alignItems: "flex-end" },

@@ -8,8 +8,7 @@ import Share from "lucide-react-native/icons/share";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import { usePorts, useSetting } from "../../context/journal";
-import { Page, PageHeader, Row, Rows, Text } from "../ui";
-import { Fact } from "./Fact";
+import { Fact, Page, PageHeader, Row, Rows, Text } from "../ui";
 
 export function PrivacyPage() {
   const { photoStore } = usePorts();

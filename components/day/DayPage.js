@@ -1,25 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import Pencil from "lucide-react-native/icons/pencil";
-import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { usePageWidths } from "../../context/appearance";
-import { useDateFormats } from "../../context/journal";
-import { FIRST_DATE, LAST_DATE, isDate } from "../../domain/days";
+import { isDate } from "../../domain/days";
 import { distanceText } from "../../domain/distance";
 import { hasContent } from "../../domain/entries/entry";
 import { openEditor } from "../../hooks/navigation";
 import { useDay } from "../../hooks/useDay";
-import {
-  Button,
-  DateDialog,
-  NotFoundPage,
-  Page,
-  PageHeader,
-  Pager,
-  RoundButton,
-  ToggleButton,
-} from "../ui";
+import { Button, DayPager, NotFoundPage, Page, PageHeader, RoundButton, ToggleButton } from "../ui";
 import { DayContents } from "./DayContents";
 
 // In less room Edit is an icon, so that the title is not cut short.
@@ -31,9 +20,7 @@ export function DayPage() {
 }
 
 function Day({ date }) {
-  const { entry, today, showDate, step, toggleBookmark, rate } = useDay(date);
-  const formats = useDateFormats();
-  const [isPicking, setIsPicking] = useState(false);
+  const { entry, today, showDate, toggleBookmark, rate } = useDay(date);
   const isTight = usePageWidths().columnWidth < ROOM_FOR_WORDS * useWindowDimensions().fontScale;
   const isBookmarked = Boolean(entry?.bookmarked);
   // After a flight west, a day that is already written can lie ahead.
@@ -61,23 +48,8 @@ function Day({ date }) {
 
   return (
     <Page header={header}>
-      <Pager
-        unit="day"
-        title={formats.nearby(date, today, "long")}
-        hasPrevious={date > FIRST_DATE}
-        hasNext={date < LAST_DATE}
-        onStep={step}
-        onTitlePress={() => setIsPicking(true)}
-      />
+      <DayPager date={date} onChange={showDate} />
       {entry && <DayContents key={date} entry={entry} today={today} onRate={rate} />}
-      {isPicking && (
-        <DateDialog
-          title="Go to a day"
-          value={date}
-          onChange={showDate}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </Page>
   );
 }

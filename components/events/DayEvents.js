@@ -2,6 +2,7 @@ import { useDateFormats } from "../../context/journal";
 import { toDay } from "../../domain/days";
 import { timeTextOn, yearsText } from "../../domain/events/words";
 import { rangeOfDate } from "../../domain/periods";
+import { dotted } from "../../domain/text";
 import { openEvent } from "../../hooks/navigation";
 import { useOccurrences } from "../../hooks/useOccurrences";
 import { Row, Rows } from "../ui";
@@ -21,7 +22,7 @@ export function DayEvents({ date }) {
         key={`${id} ${occurrence.from}`}
         icon={CATEGORY_LOOKS[category].icon}
         title={title}
-        detail={[yearsText(occurrence), note.trim()].filter(Boolean).join(" · ")}
+        detail={dotted([yearsText(occurrence), note.trim()])}
         detailLines={2}
         value={timeTextOn(occurrence, day, formats)}
         end={null}

@@ -14,8 +14,7 @@ import {
   Chips,
   DateRow,
   Field,
-  Page,
-  PageHeader,
+  FormPage,
   Rows,
   Segments,
   SwitchRow,
@@ -44,14 +43,9 @@ export function EventForm({ title, initialValues, save, erase }) {
   });
   const [end, time, until] = ["endDate", "time", "recurrenceEnd"].map(field);
   const fromStart = { earliest: values.startDate, suggested: values.startDate };
-  const header = (
-    <PageHeader back title={title}>
-      <Button shape="pill" title="Save" onPress={submit} />
-    </PageHeader>
-  );
 
   return (
-    <Page header={header} scrollRef={scrollRef}>
+    <FormPage title={title} scrollRef={scrollRef} onSave={submit}>
       {initialValues.recurrence !== "none" && (
         <Text tone="second">Changes apply to the whole series.</Text>
       )}
@@ -121,6 +115,6 @@ export function EventForm({ title, initialValues, save, erase }) {
           onPress={async () => (await erase()) && leave()}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

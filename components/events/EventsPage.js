@@ -1,14 +1,11 @@
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { ScrollView } from "react-native";
-import { usePageWidths } from "../../context/appearance";
 import { useToday } from "../../context/journal";
-import { space } from "../../design";
 import { toDay } from "../../domain/days";
 import { openNewEvent } from "../../hooks/navigation";
 import { useAgenda } from "../../hooks/useAgenda";
-import { Button, Chip, EmptyNotice, Page, PageHeader, RoundButton } from "../ui";
+import { Button, Chip, ChipLine, EmptyNotice, Page, PageHeader, RoundButton } from "../ui";
 import { AgendaList } from "./AgendaList";
 import { CATEGORY_LOOKS } from "./categories";
 import { CategoryChips } from "./CategoryChips";
@@ -50,20 +47,11 @@ export function EventsPage() {
   );
 }
 
-/** Scrolls from one edge of the screen to the other. */
 function CategoryFilter({ value, onChange }) {
-  const { margin } = usePageWidths();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Category"
-      showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -margin }}
-      contentContainerStyle={{ gap: space.sm, paddingHorizontal: margin }}
-    >
+    <ChipLine role="radiogroup" aria-label="Category">
       <Chip role="radio" title="All" checked={value === null} onPress={() => onChange(null)} />
       <CategoryChips wording="many" value={value} onChange={onChange} />
-    </ScrollView>
+    </ChipLine>
   );
 }

@@ -1,6 +1,7 @@
 import { useDateFormats, useToday } from "../../context/journal";
 import { toDay } from "../../domain/days";
 import { howFarText, whenText, yearsText } from "../../domain/events/words";
+import { dotted } from "../../domain/text";
 import { openEvent } from "../../hooks/navigation";
 import { IconTile, Row } from "../ui";
 import { CATEGORY_LOOKS } from "./categories";
@@ -15,7 +16,7 @@ export function OccurrenceRow({ occurrence }) {
     <Row
       lead={<IconTile icon={CATEGORY_LOOKS[category].icon} />}
       title={title}
-      detail={[whenText(occurrence, today, formats), rhythm].filter(Boolean).join(" · ")}
+      detail={dotted([whenText(occurrence, today, formats), rhythm])}
       value={howFarText(occurrence, today)}
       end={null}
       onPress={() => openEvent(id)}

@@ -1,5 +1,5 @@
 export { DayEvents } from "./DayEvents";
 export { EventLines } from "./EventLines";
 export { EventsPage } from "./EventsPage";
-export { EditEventPage, NewEventPage } from "./formPages";
 export { OccurrenceRow } from "./OccurrenceRow";
+export { EditEventPage, NewEventPage } from "./pages";

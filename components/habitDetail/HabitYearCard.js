@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useToday } from "../../context/journal";
-import { partsOf, toDay } from "../../domain/days";
+import { toDay, yearText } from "../../domain/days";
 import { tallyOf } from "../../domain/habits/tally";
 import { tallyText } from "../../domain/habits/words";
 import { yearOf } from "../../domain/periods";
@@ -12,7 +12,7 @@ export function HabitYearCard({ history }) {
   const today = toDay(useToday());
   const [shownDay, setShownDay] = useState(today);
   const year = yearOf(shownDay);
-  const title = String(partsOf(shownDay).year);
+  const title = yearText(shownDay);
   const summary = tallyText(tallyOf([history], year));
   const cells = useHabitCells(history);
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { TARGET } from "../../design";
 import { moodLinkOf } from "../../domain/habits/moodLink";
+import { stillNeededText } from "../../domain/habits/words";
 import { ALL_TIME } from "../../domain/periods";
-import { counted } from "../../domain/text";
 import { openDays } from "../../hooks/navigation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { ratingsQuery } from "../../storage/entries";
@@ -18,7 +18,7 @@ export function MoodLinkCard({ history }) {
     <Card>
       <Heading title={`Mood and ${history.habit.name}`} />
       {link?.isReady === false ? (
-        <Text tone="second">{stillNeeded(link)}</Text>
+        <Text tone="second">{stillNeededText(link)}</Text>
       ) : (
         <View style={styles.sides}>
           {link && <MoodBarRow title="Done" {...link.done} onPress={open("done")} />}
@@ -27,14 +27,6 @@ export function MoodLinkCard({ history }) {
       )}
     </Card>
   );
-}
-
-function stillNeeded({ done, notDone }) {
-  const needs = [
-    done.daysNeeded > 0 && `${counted(done.daysNeeded, "more rated day")} with it done`,
-    notDone.daysNeeded > 0 && `${counted(notDone.daysNeeded, "more rated day")} without it`,
-  ];
-  return `A fair comparison needs ${needs.filter(Boolean).join(", and ")}.`;
 }
 
 const styles = StyleSheet.create({ sides: { minHeight: 2 * TARGET } });

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useToday } from "../../context/journal";
-import { partsOf } from "../../domain/days";
+import { yearText } from "../../domain/days";
 import { percentText } from "../../domain/figures";
 import { tallyByMonth, tallyByWeekday, tallyByYear } from "../../domain/habits/patterns";
 import { tallyOf } from "../../domain/habits/tally";
@@ -70,7 +70,7 @@ function groupsOf(history, cut, today, { formats, weekStart }) {
     }));
   }
   return tallyByYear(history, today).map((tally, _, years) => {
-    const title = String(partsOf(tally.period.from).year);
+    const title = yearText(tally.period.from);
     return { ...tally, title, name: years.length > 7 ? `’${title.slice(2)}` : title };
   });
 }

@@ -8,12 +8,10 @@ import { usePageForm } from "../../hooks/usePageForm";
 import { HabitLabel, StarterChips } from "../habits";
 import {
   AccentField,
-  Button,
   Card,
   Counter,
   Field,
-  Page,
-  PageHeader,
+  FormPage,
   Row,
   Rows,
   Segments,
@@ -36,14 +34,9 @@ export function HabitForm({ title, initialValues, starters = [], scheduleNote, s
     initialValues,
     save,
   });
-  const header = (
-    <PageHeader back title={title}>
-      <Button shape="pill" title="Save" onPress={submit} />
-    </PageHeader>
-  );
 
   return (
-    <Page header={header} scrollRef={scrollRef}>
+    <FormPage title={title} scrollRef={scrollRef} onSave={submit}>
       <Card role="group" aria-label="Preview">
         <HabitLabel
           habit={{ ...values, name: values.name.trim() || "Your habit" }}
@@ -108,7 +101,7 @@ export function HabitForm({ title, initialValues, starters = [], scheduleNote, s
       </Rows>
       <AccentField {...field("color")} />
       <GlyphField color={values.color} {...field("icon")} />
-    </Page>
+    </FormPage>
   );
 }
 

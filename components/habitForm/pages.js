@@ -2,7 +2,7 @@ import { useState } from "react";
 import { reviseHabit, startHabit } from "../../actions/habits";
 import { accentAt } from "../../constants/accents";
 import { BLANK_HABIT, STARTER_HABITS } from "../../constants/starterHabits";
-import { foldCase } from "../../domain/text";
+import { notYetStarted } from "../../domain/habits/starters";
 import { useHabit } from "../../hooks/useHabit";
 import { useHabitHistories } from "../../hooks/useHabitHistories";
 import { usePerform } from "../../hooks/usePerform";
@@ -17,12 +17,12 @@ export function NewHabitPage() {
 function NewHabitForm({ knownHabits }) {
   const perform = usePerform();
   // As they were on opening, so that the form holds still while it saves.
-  const [known] = useState(() => knownHabits.map(({ name }) => foldCase(name)));
+  const [known] = useState(knownHabits);
   return (
     <HabitForm
       title="New habit"
       initialValues={{ ...BLANK_HABIT, color: accentAt(known.length) }}
-      starters={STARTER_HABITS.filter(({ name }) => !known.includes(foldCase(name)))}
+      starters={notYetStarted(STARTER_HABITS, known)}
       save={(values) => perform(startHabit, values)}
     />
   );

@@ -4,8 +4,8 @@ import { useJournal, useSetting } from "../../context/journal";
 import { announce } from "../../context/toasts";
 import { useBiometricsName } from "../../hooks/useBiometricsName";
 import { useClose } from "../../hooks/useClose";
+import { useCurrentPin } from "../../hooks/useCurrentPin";
 import { useNewPin } from "../../hooks/useNewPin";
-import { useSecondsBlocked } from "../../hooks/useSecondsBlocked";
 import { Button, NotFoundPage, Page, PageHeader } from "../ui";
 import { PinPad } from "./PinPad";
 import { NEW_PIN } from "./PinRecovery";
@@ -57,15 +57,4 @@ export function ChangePinPage() {
       </PinPad>
     </Page>
   );
-}
-
-/** The props of a PIN pad that hands the current PIN to `action`. */
-function useCurrentPin({ hint, action, onDone }) {
-  const journal = useJournal();
-  return {
-    title: "Enter your PIN",
-    hint,
-    secondsBlocked: useSecondsBlocked(),
-    onPin: (pin) => action(journal, pin).then(onDone),
-  };
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useAppearance } from "../../context/appearance";
 import { usePorts } from "../../context/journal";
 import { useLock } from "../../context/lock";
-import { useOverlays } from "../../context/overlays";
+import { useHasOverlay } from "../../context/overlays";
 import { warn } from "../../context/toasts";
 import { FONT_FILES, font } from "../../design";
 import { NOTE_TOO_LONG } from "../../domain/notes/limits";
@@ -104,7 +104,7 @@ export function NoteSurface({ date, editorRef, focusTurn, onFormats, onFocus, on
 
 function useIsInFront() {
   const isFocused = useIsFocused();
-  const isCovered = useOverlays(({ stack }) => stack.length > 0);
+  const isCovered = useHasOverlay();
   const isLocked = useLock("isLocked");
   return isFocused && !isCovered && !isLocked;
 }

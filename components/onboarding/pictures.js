@@ -1,10 +1,10 @@
 // Drawings of what Dayhue becomes. In a pattern, a digit is a rating, "X" is 10 and "." is blank.
 import { StyleSheet } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg from "react-native-svg";
 import { accentAt } from "../../constants/accents";
 import { moodOf } from "../../constants/moods";
 import { useAppearance } from "../../context/appearance";
-import { roundedRect } from "../charts";
+import { ColoredShapes, roundedRect } from "../charts";
 
 const MONTH = ["567567X", "X977777", "8776789", "8989X9X", "898...."];
 const STRIPS = [
@@ -50,12 +50,11 @@ export function YearPicture() {
 function Tiles({ pattern, width, height, gap, rowGap = gap, round, colorOf }) {
   const { colors } = useAppearance();
   const tile = roundedRect(width, height, round);
-  const paths = {};
-  pattern.forEach((line, row) =>
-    [...line].forEach((sign, column) => {
-      const color = sign === "." ? colors.well : colorOf(sign, row);
-      paths[color] = (paths[color] ?? "") + tile(column * (width + gap), row * (height + rowGap));
-    }),
+  const tiles = pattern.flatMap((line, row) =>
+    [...line].map((sign, column) => [
+      sign === "." ? colors.well : colorOf(sign, row),
+      tile(column * (width + gap), row * (height + rowGap)),
+    ]),
   );
   const viewBox = `0 0 ${pattern[0].length * (width + gap) - gap} ${pattern.length * (height + rowGap) - rowGap}`;
 
@@ -68,9 +67,7 @@ function Tiles({ pattern, width, height, gap, rowGap = gap, round, colorOf }) {
       preserveAspectRatio="xMinYMid meet"
       style={StyleSheet.absoluteFill}
     >
-      {Object.entries(paths).map(([color, path]) => (
-        <Path key={color} d={path} fill={color} />
-      ))}
+      <ColoredShapes shapes={tiles} />
     </Svg>
   );
 }

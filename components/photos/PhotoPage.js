@@ -7,9 +7,8 @@ import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { StyleSheet, View } from "react-native";
 import { useDateFormats, usePorts } from "../../context/journal";
 import { space } from "../../design";
-import { momentOf } from "../../domain/photos/picture";
-import { BACKUP_WORDS, spokenPhoto } from "../../domain/photos/words";
-import { withThousands } from "../../domain/text";
+import { BACKUP_WORDS, spokenPhoto, takenText } from "../../domain/photos/words";
+import { dotted, withThousands } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { usePhotoViewer } from "../../hooks/usePhotoViewer";
 import { Button, NotFoundPage, PageHeader, RoundButton, Text } from "../ui";
@@ -23,16 +22,9 @@ export function PhotoPage() {
   const formats = useDateFormats();
   if (!photo) return isUnknown ? <NotFoundPage /> : <Darkroom />;
 
-  function takenText() {
-    const { date, time } = momentOf(photo.takenAt, clock.timeZone());
-    return date === photo.entryDate
-      ? formats.time(time)
-      : `Taken ${formats.nearby(date, photo.entryDate, "short")}`;
-  }
-
   const facts = [
     `${withThousands(index + 1)} of ${withThousands(photos.length)}`,
-    photo.takenAt && takenText(),
+    photo.takenAt && takenText(photo, clock.timeZone(), formats),
     BACKUP_WORDS[photo.backupState],
   ];
   const header = (
@@ -48,7 +40,7 @@ export function PhotoPage() {
   const footer = (
     <>
       <Text variant="caption" tone="second" centered tabular>
-        {facts.filter(Boolean).join(" · ")}
+        {dotted(facts)}
       </Text>
       <View style={styles.buttons}>
         <RoundButton

@@ -52,7 +52,7 @@ function Album({ photos }) {
         <Heading title={formats.monthAndYear(date)} aside={counted(count, "photo")} />
       </View>
     ) : (
-      <PhotoRow photos={photos.slice(start, end)} before={photos[start - 1]} side={side} />
+      <AlbumRow photos={photos.slice(start, end)} before={photos[start - 1]} side={side} />
     );
 
   return (
@@ -69,7 +69,7 @@ function Album({ photos }) {
 }
 
 /** Each day's first photo bears its date. Keys are columns, so a recycled row keeps its views. */
-function PhotoRow({ photos, before, side }) {
+function AlbumRow({ photos, before, side }) {
   const formats = useDateFormats();
   return (
     <View style={styles.row}>

@@ -2,7 +2,7 @@ import { memo } from "react";
 import Svg, { Circle, G, Path, Rect, Text } from "react-native-svg";
 import { useAppearance } from "../../context/appearance";
 import { MAP_COLORS, font } from "../../design";
-import { boxOfTown, boxesMeet, tilesAround } from "../../domain/places/map";
+import { tilesAround, townsInView } from "../../domain/places/map";
 
 // Its tip is at the origin.
 const PIN = "M0 0C-4-6-12-12-12-21a12 12 0 0 1 24 0C12-12 4-6 0 0Z";
@@ -37,7 +37,7 @@ export const MapDrawing = memo(function MapDrawing({ world, lat, lng, width, hei
         </G>
       ))}
       <G transform={`translate(${width / 2} ${height / 2})`}>
-        {townsInView(tiles, width, height).map((town) => (
+        {townsInView(tiles, { width, height }, PIN_HEAD).map((town) => (
           <Town key={`${town.x} ${town.y}`} {...town} ink={colors.second} halo={map.land} />
         ))}
         <Path d={PIN} fill={colors.main} stroke={colors.onMain} strokeWidth={1.5} />
@@ -46,18 +46,6 @@ export const MapDrawing = memo(function MapDrawing({ world, lat, lng, width, hei
     </Svg>
   );
 });
-
-/** Those whose whole name fits, clear of the pin. They are placed from the middle of the view. */
-function townsInView(tiles, width, height) {
-  const [across, down] = [width / 2, height / 2];
-  const fits = (box) =>
-    box.left > -across && box.right < across && box.top > -down && box.bottom < down;
-  return tiles
-    .flatMap(({ towns = [], ...tile }) =>
-      towns.map(([name, x, y]) => ({ name, x: tile.x + x - across, y: tile.y + y - down })),
-    )
-    .filter((town) => fits(boxOfTown(town)) && !boxesMeet(boxOfTown(town), PIN_HEAD));
-}
 
 function Town({ name, x, y, ink, halo }) {
   const label = { x, y: y + 15, fontFamily: font.medium, fontSize: 11, textAnchor: "middle" };

@@ -1,36 +1,28 @@
-import { useLocalSearchParams } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Trash from "lucide-react-native/icons/trash";
 import { coordinatesText } from "../../domain/places/place";
 import { counted } from "../../domain/text";
 import { openDays } from "../../hooks/navigation";
-import { useLastRead } from "../../hooks/useLastRead";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePlaceForm } from "../../hooks/usePlaceForm";
+import { useRouteRecord } from "../../hooks/useRouteRecord";
 import { placeUsesQuery } from "../../storage/locations";
-import { Button, NotFoundPage, Page, PageHeader, Row, Rows, TextField } from "../ui";
+import { FormPage, NotFoundPage, Row, Rows, TextField } from "../ui";
 import { MapCard } from "./MapCard";
 import { PlaceRow } from "./PlaceRow";
 
 export function PlacePage() {
-  const { id } = useLocalSearchParams();
   const places = useLiveQuery(placeUsesQuery);
-  // One that was just merged or deleted stays drawn while its page slides away.
-  const place = useLastRead(places?.find((one) => one.id === id));
-  if (!place) return places && <NotFoundPage />;
+  const place = useRouteRecord(places);
+  if (!place) return place === null && <NotFoundPage />;
   return <PlaceForm place={place} places={places} />;
 }
 
 function PlaceForm({ place, places }) {
   const { scrollRef, field, submit, erase } = usePlaceForm(place, places);
-  const header = (
-    <PageHeader back title="Edit place">
-      <Button shape="pill" title="Save" onPress={submit} />
-    </PageHeader>
-  );
 
   return (
-    <Page header={header} scrollRef={scrollRef}>
+    <FormPage title="Edit place" scrollRef={scrollRef} onSave={submit}>
       <TextField label="Name" autoCapitalize="words" enterKeyHint="done" {...field("name")} />
       {!place.manual && (
         <MapCard place={place}>
@@ -48,6 +40,6 @@ function PlaceForm({ place, places }) {
         )}
         <Row danger icon={Trash} title="Delete place" end={null} onPress={erase} />
       </Rows>
-    </Page>
+    </FormPage>
   );
 }

@@ -7,8 +7,7 @@ import Info from "lucide-react-native/icons/info";
 import Layers from "lucide-react-native/icons/layers";
 import { RECORD_NOUNS } from "../../domain/formats/preview";
 import { counted, firstFew } from "../../domain/text";
-import { Fact } from "../data";
-import { Rows } from "../ui";
+import { Fact, Rows } from "../ui";
 
 const MOST_REASONS = 8;
 const UNBREAKABLE_SPACE = "\u00a0";

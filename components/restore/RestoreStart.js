@@ -3,8 +3,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Eye from "lucide-react-native/icons/eye";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { View } from "react-native";
-import { Fact } from "../data";
-import { EmptyNotice, Rows } from "../ui";
+import { EmptyNotice, Fact, Rows } from "../ui";
 import { ExportHelp } from "./ExportHelp";
 
 export function RestoreStart({ problem }) {

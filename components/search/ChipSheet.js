@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useState } from "react";
-import { foldForSearch } from "../../domain/text";
-import { Chip, Chips, Sheet, TextBox } from "../ui";
+import { foundByName } from "../../domain/text";
+import { Chip, Chips, FindBox, Sheet } from "../ui";
 
 const MOST_AT_A_GLANCE = 16;
 
@@ -17,25 +17,16 @@ export function ChipSheet({ chips, finder, children, ...sheet }) {
 
 function FoundChips({ chips, finder }) {
   const [text, setText] = useState("");
-  const wanted = foldForSearch(text.trim());
+  const found = foundByName(chips, text, ({ title }) => title);
   return (
     <>
       {finder && (
-        <TextBox
-          as={BottomSheetTextInput}
-          label={finder}
-          placeholder={finder}
-          autoCapitalize="none"
-          value={text}
-          onChange={setText}
-        />
+        <FindBox as={BottomSheetTextInput} label={finder} value={text} onChange={setText} />
       )}
       <Chips>
-        {chips
-          .filter(({ title }) => foldForSearch(title).includes(wanted))
-          .map(({ id, ...chip }) => (
-            <Chip key={id} {...chip} />
-          ))}
+        {found.map(({ id, ...chip }) => (
+          <Chip key={id} {...chip} />
+        ))}
       </Chips>
     </>
   );

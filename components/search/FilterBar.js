@@ -1,11 +1,10 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { memo, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { usePageWidths } from "../../context/appearance";
+import { StyleSheet } from "react-native";
 import { space } from "../../design";
 import { asksNothing } from "../../domain/search/filters";
 import { counted } from "../../domain/text";
-import { Chip } from "../ui";
+import { Chip, ChipLine } from "../ui";
 import {
   DatesFilterSheet,
   PlaceFilterSheet,
@@ -47,15 +46,8 @@ export function FilterBar({ filters, choices, results, onChange }) {
 
 // They share one line, which scrolls when large text needs more.
 const Openers = memo(function Openers({ onOpen }) {
-  const { margin } = usePageWidths();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: 0, marginHorizontal: -margin }}
-      contentContainerStyle={{ flexGrow: 1, gap: space.sm, paddingHorizontal: margin }}
-    >
+    <ChipLine>
       {Object.keys(SHEETS).map((title) => (
         <Chip
           key={title}
@@ -65,7 +57,7 @@ const Openers = memo(function Openers({ onOpen }) {
           style={styles.opener}
         />
       ))}
-    </ScrollView>
+    </ChipLine>
   );
 });
 

@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, useCallback, useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
+import { useFirstInView } from "../../hooks/useFirstInView";
 import { DayCard } from "../timeline";
 import { Card, useColumnPadding } from "../ui";
 import { ActiveFilters } from "./ActiveFilters";
@@ -10,7 +11,6 @@ import { ResultsSummary } from "./ResultsSummary";
 import { Snippet, SoughtText } from "./Snippet";
 
 const CARD_HEIGHT = 160;
-const WHILE_FLUNG = { minimumViewTime: 0 };
 // Left on, the list would follow a day that the new results share with the old.
 const FROM_THE_TOP = { disabled: true };
 
@@ -25,10 +25,7 @@ export const ResultList = memo(function ResultList({
   const { filters, days, previews } = results;
   const question = JSON.stringify(filters);
   const list = useRef(null);
-  const follow = useCallback(
-    ({ viewableItems: [first] }) => first && onLookAt(first.index),
-    [onLookAt],
-  );
+  const following = useFirstInView(onLookAt);
 
   useEffect(() => {
     list.current.scrollToTop();
@@ -60,9 +57,8 @@ export const ResultList = memo(function ResultList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}
-      onViewableItemsChanged={follow}
       showsVerticalScrollIndicator={false}
-      viewabilityConfig={WHILE_FLUNG}
+      {...following}
     />
   );
 });

@@ -2,7 +2,7 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import Tag from "lucide-react-native/icons/tag";
 import { StyleSheet } from "react-native";
-import { MOODS, spokenRating } from "../../constants/moods";
+import { MOODS, ratingText, spokenRating } from "../../constants/moods";
 import { useSetting, useToday } from "../../context/journal";
 import { space } from "../../design";
 import { toggled } from "../../domain/lists";
@@ -50,9 +50,9 @@ export function PlaceFilterSheet({ filters: { locationId }, locations, onChange,
 }
 
 export function RatingFilterSheet({ filters: { ratings }, onChange, ...sheet }) {
-  const chips = MOODS.map(({ rating, word, color }) => ({
+  const chips = MOODS.map(({ rating, color }) => ({
     id: rating,
-    title: `${rating} · ${word}`,
+    title: ratingText(rating),
     label: spokenRating(rating),
     dot: color,
     style: styles.half,

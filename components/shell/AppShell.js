@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { JournalContext, useJournalStore, useSetting } from "../../context/journal";
-import { useOverlays } from "../../context/overlays";
+import { useHasOverlay } from "../../context/overlays";
 import { LockGate } from "../lock";
 import { outOfReach } from "../ui";
 import { OpeningFailure } from "./FailurePage";
@@ -52,7 +52,7 @@ function OpenJournal() {
 }
 
 function UnderOverlays({ children }) {
-  const isCovered = useOverlays(({ stack }) => stack.length > 0);
+  const isCovered = useHasOverlay();
   return (
     <View {...outOfReach(isCovered)} style={styles.fill}>
       {children}

@@ -2,16 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
 import { breakdownOf } from "../../domain/stats/breakdown";
-import {
-  habitSubject,
-  placeSubject,
-  tagSubject,
-  weekdaySubjects,
-} from "../../domain/stats/subjects";
-import { useCalendarWords } from "../../hooks/useCalendarWords";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { locationsQuery } from "../../storage/locations";
-import { tagsQuery } from "../../storage/tags";
+import { useSubjects } from "../../hooks/useSubjects";
 import { MoodBarRow } from "../mood";
 import { Card, Heading, Segments, Text } from "../ui";
 import { ChoiceButton } from "./ChoiceButton";
@@ -75,16 +66,6 @@ export function Breakdown({ period }) {
       </Card>
     </>
   );
-}
-
-function useSubjects(cut, { range, moodDays, histories }) {
-  const calendar = useCalendarWords();
-  const tags = useLiveQuery(tagsQuery);
-  const locations = useLiveQuery(locationsQuery);
-  if (cut === "tags") return tags?.map((tag) => tagSubject(tag, moodDays));
-  if (cut === "places") return locations?.map((location) => placeSubject(location, moodDays));
-  if (cut === "weekdays") return weekdaySubjects(moodDays, calendar);
-  return histories.map((history) => habitSubject(history, range));
 }
 
 const styles = StyleSheet.create({

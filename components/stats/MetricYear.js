@@ -2,7 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { space } from "../../design";
-import { partsOf } from "../../domain/days";
+import { yearText } from "../../domain/days";
 import { YearHeatmap } from "../charts";
 import { Text, TextButton } from "../ui";
 
@@ -11,11 +11,7 @@ export function MetricYear({ year, name, summary = " ", hasDays, onOpen, ...cell
   const styles = useStyles();
   return (
     <>
-      <YearHeatmap
-        year={year}
-        label={`${name} in ${partsOf(year.from).year}: ${summary}`}
-        {...cells}
-      />
+      <YearHeatmap year={year} label={`${name} in ${yearText(year.from)}: ${summary}`} {...cells} />
       <View style={styles.summary}>
         {hasDays ? (
           <TextButton title={summary} icon={ChevronRight} onPress={onOpen} />

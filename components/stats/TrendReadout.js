@@ -7,7 +7,7 @@ import { space } from "../../design";
 import { toDate } from "../../domain/days";
 import { averageText } from "../../domain/figures";
 import { pointText } from "../../domain/stats/words";
-import { counted } from "../../domain/text";
+import { counted, dotted } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { MoodBadge } from "../mood";
 import { Text, TextButton } from "../ui";
@@ -31,7 +31,7 @@ export function TrendReadout({ point, grain, marked, onZoom }) {
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {details.filter(Boolean).join(" · ")}
+            {dotted(details)}
           </Text>
         </View>
       </View>

@@ -10,7 +10,7 @@ import { averageText, percentText } from "../../domain/figures";
 import { tallyOf } from "../../domain/habits/tally";
 import { tallyText } from "../../domain/habits/words";
 import { highestDayOf } from "../../domain/stats/mood";
-import { tagSubject } from "../../domain/stats/subjects";
+import { usedTagSubjects } from "../../domain/stats/subjects";
 import { counted } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -26,11 +26,7 @@ export function WeekInReview({ period: { range, mood, moodDays, histories } }) {
   const best = highestDayOf(moodDays.ratings);
   const tally = tallyOf(histories, range);
   const dueDays = useDueDays(histories, range);
-  const usedTags = (useLiveQuery(tagsQuery) ?? [])
-    .map((tag) => tagSubject(tag, moodDays))
-    .filter(({ days }) => days.length > 0)
-    .sort((a, b) => b.days.length - a.days.length)
-    .slice(0, MOST_TAGS);
+  const usedTags = usedTagSubjects(useLiveQuery(tagsQuery) ?? [], moodDays).slice(0, MOST_TAGS);
 
   return (
     <>

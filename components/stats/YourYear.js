@@ -1,7 +1,7 @@
 import { memo, useMemo, useState } from "react";
-import { partsOf } from "../../domain/days";
+import { yearText } from "../../domain/days";
 import { dayBeside, yearOf } from "../../domain/periods";
-import { subjectKey } from "../../domain/stats/subjects";
+import { tagOrHabitOf } from "../../domain/stats/subjects";
 import { useHabitHistories } from "../../hooks/useHabitHistories";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { tagsQuery } from "../../storage/tags";
@@ -19,8 +19,7 @@ export const YourYear = memo(function YourYear({ from, to, periodDay }) {
   const firstDay = yearOf(stepped?.periodDay === periodDay ? stepped.day : periodDay).from;
   const year = useMemo(() => yearOf(firstDay), [firstDay]);
 
-  const tag = tags?.find(({ id }) => subjectKey("tag", id) === chosen);
-  const history = histories?.find(({ habit }) => subjectKey("habit", habit.id) === chosen);
+  const { tag, history } = tagOrHabitOf(chosen, { tags, histories });
   // A chosen tag or habit may since have been deleted.
   const metric = METRICS.find(({ value }) => value === chosen) ?? METRICS[0];
 
@@ -42,7 +41,7 @@ export const YourYear = memo(function YourYear({ from, to, periodDay }) {
       <Card>
         <Pager
           unit="heatmap year"
-          title={String(partsOf(year.from).year)}
+          title={yearText(year.from)}
           hasPrevious={year.from > from}
           hasNext={year.to < to}
           onStep={(step) => setStepped({ periodDay, day: dayBeside(year, step) })}

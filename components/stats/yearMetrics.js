@@ -4,11 +4,11 @@ import ImageIcon from "lucide-react-native/icons/image";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Smile from "lucide-react-native/icons/smile";
 import { ACCENTS } from "../../constants/accents";
-import { moodOf, spokenRating } from "../../constants/moods";
+import { colorOfRating, spokenRating } from "../../constants/moods";
 import { faded } from "../../design";
 import { averageText } from "../../domain/figures";
 import { progressOn, tallyOf } from "../../domain/habits/tally";
-import { tallyText } from "../../domain/habits/words";
+import { progressText, tallyText } from "../../domain/habits/words";
 import { totalOf } from "../../domain/lists";
 import { overallMood } from "../../domain/stats/mood";
 import { counted } from "../../domain/text";
@@ -48,7 +48,7 @@ function MoodYear({ year }) {
       }
       hasDays={days > 0}
       onOpen={() => openDaysIn(year, { rated: 1 })}
-      colorOf={(day) => (ratings?.has(day) ? moodOf(ratings.get(day)).color : null)}
+      colorOf={(day) => colorOfRating(ratings?.get(day))}
       describe={(day) => spokenRating(ratings?.get(day))}
     />
   );
@@ -65,10 +65,7 @@ function DailiesYear({ year }) {
         const { completed, total } = progressOn(histories, day);
         return shadeOf(ACCENTS.Blue, completed / total);
       }}
-      describe={(day) => {
-        const { completed, total } = progressOn(histories, day);
-        return total > 0 ? `${completed} of ${total} done` : "Nothing due";
-      }}
+      describe={(day) => progressText(progressOn(histories, day)) ?? "Nothing due"}
     />
   );
 }

@@ -1,47 +1,29 @@
-import { useLocalSearchParams } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Merge from "lucide-react-native/icons/merge";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { counted } from "../../domain/text";
 import { openDays } from "../../hooks/navigation";
-import { useLastRead } from "../../hooks/useLastRead";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useRouteRecord } from "../../hooks/useRouteRecord";
 import { useTagForm } from "../../hooks/useTagForm";
 import { tagUsesQuery } from "../../storage/tags";
-import {
-  AccentField,
-  Button,
-  ChoiceSheet,
-  NotFoundPage,
-  Page,
-  PageHeader,
-  Row,
-  Rows,
-  TextField,
-} from "../ui";
+import { AccentField, ChoiceSheet, FormPage, NotFoundPage, Row, Rows, TextField } from "../ui";
 import { rowOfTag } from "./rowOfTag";
 
 export function TagPage() {
-  const { id } = useLocalSearchParams();
   const tags = useLiveQuery(tagUsesQuery);
-  // A tag that was just merged or deleted stays drawn while its page slides away.
-  const tag = useLastRead(tags?.find((one) => one.id === id));
-  if (!tag) return tags && <NotFoundPage />;
-  return <TagForm tag={tag} others={tags.filter((one) => one.id !== id)} />;
+  const tag = useRouteRecord(tags);
+  if (!tag) return tag === null && <NotFoundPage />;
+  return <TagForm tag={tag} others={tags.filter(({ id }) => id !== tag.id)} />;
 }
 
 function TagForm({ tag, others }) {
   const { scrollRef, field, submit, mergeInto, erase } = useTagForm(tag, others);
   const [isMerging, setIsMerging] = useState(false);
-  const header = (
-    <PageHeader back title="Edit tag">
-      <Button shape="pill" title="Save" onPress={submit} />
-    </PageHeader>
-  );
 
   return (
-    <Page header={header} scrollRef={scrollRef}>
+    <FormPage title="Edit tag" scrollRef={scrollRef} onSave={submit}>
       <TextField label="Name" autoCapitalize="none" returnKeyType="done" {...field("name")} />
       <AccentField {...field("color")} />
       <Rows>
@@ -66,6 +48,6 @@ function TagForm({ tag, others }) {
           onClose={() => setIsMerging(false)}
         />
       )}
-    </Page>
+    </FormPage>
   );
 }

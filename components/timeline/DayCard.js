@@ -4,11 +4,12 @@ import { useDateFormats, useToday } from "../../context/journal";
 import { space } from "../../design";
 import { toDay } from "../../domain/days";
 import { placeName } from "../../domain/places/place";
+import { dotted } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { EventLines } from "../events";
 import { MoodBadge } from "../mood";
+import { PhotoRow } from "../photos";
 import { Card, Icon, Text, Touchable } from "../ui";
-import { PhotoRow } from "./PhotoRow";
 
 /**
  * A day in a list, from its `preview`; a day with no entry needs only the `date`. A `snippet` is
@@ -17,7 +18,7 @@ import { PhotoRow } from "./PhotoRow";
 export function DayCard({ preview, snippet, occurrences = [], aside }) {
   const { date, rating, bookmarked, noteStart, location, tagNames = [], photos = [] } = preview;
   const title = useDateFormats().nearby(date, useToday(), "long");
-  const detail = [location && placeName(location), aside].filter(Boolean).join(" · ");
+  const detail = dotted([location && placeName(location), aside]);
   const words = snippet || noteStart;
 
   return (
@@ -51,7 +52,7 @@ export function DayCard({ preview, snippet, occurrences = [], aside }) {
             {occurrences.length > 0 && <EventLines occurrences={occurrences} day={toDay(date)} />}
             {tagNames.length > 0 && (
               <Text variant="label" tone="muted" numberOfLines={2} style={styles.tags}>
-                {tagNames.join(" · ")}
+                {dotted(tagNames)}
               </Text>
             )}
           </View>

@@ -4,12 +4,10 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import { memo, useCallback } from "react";
 import { toDay } from "../../domain/days";
 import { useDayPreviews } from "../../hooks/useDayPreviews";
+import { useFirstInView } from "../../hooks/useFirstInView";
 import { useTimeline } from "../../hooks/useTimeline";
 import { Button, EmptyNotice, useColumnPadding } from "../ui";
 import { TimelineDay } from "./TimelineDay";
-
-// Pages must be asked for in the middle of a fling, not once it has come to rest.
-const AT_ONCE = { minimumViewTime: 0 };
 
 /**
  * Entries, events and photos, back from the day `top`. `onPass` gets the day that it has been
@@ -26,13 +24,13 @@ function DayList({ dates, top, clearance, onPass, onEndReached }) {
   const column = useColumnPadding();
   const { previews, lookAt } = useDayPreviews(dates);
   const follow = useCallback(
-    ({ viewableItems: [first] }) => {
-      if (!first) return;
-      lookAt(first.index);
-      onPass(first.index === 0 ? null : toDay(first.item));
+    (index, date) => {
+      lookAt(index);
+      onPass(index === 0 ? null : toDay(date));
     },
     [lookAt, onPass],
   );
+  const following = useFirstInView(follow);
   if (!previews) return null;
 
   return (
@@ -52,9 +50,8 @@ function DayList({ dates, top, clearance, onPass, onEndReached }) {
       contentContainerStyle={{ ...column, paddingBottom: column.paddingBottom + clearance }}
       onEndReached={onEndReached}
       onEndReachedThreshold={3}
-      onViewableItemsChanged={follow}
-      viewabilityConfig={AT_ONCE}
       showsVerticalScrollIndicator={false}
+      {...following}
     />
   );
 }

@@ -1,3 +1,2 @@
 export { DayCard } from "./DayCard";
-export { PhotoRow } from "./PhotoRow";
 export { Timeline } from "./Timeline";

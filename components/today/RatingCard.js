@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import X from "lucide-react-native/icons/x";
 import { useWindowDimensions } from "react-native";
-import { moodOf } from "../../constants/moods";
+import { ratingText } from "../../constants/moods";
 import { usePageWidths } from "../../context/appearance";
 import { openEditor } from "../../hooks/navigation";
 import { useDayRating } from "../../hooks/useDayRating";
@@ -15,7 +15,7 @@ const ROOM_FOR_BOTH = 290;
 export function RatingCard({ date }) {
   const { rating, canSave, isSaved, rate, clear, save } = useDayRating(date);
   const isTight = usePageWidths().cardWidth < ROOM_FOR_BOTH * useWindowDimensions().fontScale;
-  const answer = rating && `${rating} · ${moodOf(rating).word}`;
+  const answer = rating && ratingText(rating);
 
   return (
     <Card>

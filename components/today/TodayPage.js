@@ -1,21 +1,22 @@
 import { router } from "expo-router";
+import Forward from "lucide-react-native/icons/redo-2";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
-import { toDay } from "../../domain/days";
+import { StyleSheet } from "react-native";
+import { daysAgoText } from "../../domain/distance";
 import { useShownDate } from "../../hooks/useShownDate";
 import { DayCheckIns } from "../checkIns";
 import { DaySummary } from "../entry";
 import { DayEvents } from "../events";
 import { OnThisDayCard, WelcomeBackCard } from "../memories";
 import { PromptCard } from "../prompts";
-import { BelowTheFold, Page, PageHeader, RoundButton } from "../ui";
-import { DayPager } from "./DayPager";
+import { BelowTheFold, Chip, DayPager, Page, PageHeader, RoundButton } from "../ui";
 import { RatingCard } from "./RatingCard";
 
 export function TodayPage() {
   const { date, today, showDate } = useShownDate();
   const header = (
-    <PageHeader title={titleFor(toDay(today) - toDay(date))}>
+    <PageHeader title={daysAgoText(date, today)}>
       <RoundButton icon={Search} label="Search" onPress={() => router.navigate("/search")} />
       <RoundButton icon={Settings} label="Settings" onPress={() => router.navigate("/settings")} />
     </PageHeader>
@@ -23,7 +24,15 @@ export function TodayPage() {
 
   return (
     <Page header={header}>
-      <DayPager date={date} today={today} onChange={showDate} />
+      <DayPager date={date} latest={today} onChange={showDate} />
+      {date < today && (
+        <Chip
+          icon={Forward}
+          title="Return to today"
+          onPress={() => showDate(today)}
+          style={styles.back}
+        />
+      )}
       <RatingCard date={date} />
       <DayCheckIns date={date} />
       <BelowTheFold>
@@ -37,8 +46,4 @@ export function TodayPage() {
   );
 }
 
-function titleFor(daysAgo) {
-  if (daysAgo === 0) return "Today";
-  if (daysAgo === 1) return "Yesterday";
-  return daysAgo < 100 ? `${daysAgo} days ago` : "Earlier";
-}
+const styles = StyleSheet.create({ back: { alignSelf: "center" } });

@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
-import { foldForSearch } from "../../domain/text";
-import { TextBox } from "./Field";
+import { foundByName } from "../../domain/text";
+import { FindBox } from "./FindBox";
 import { Icon } from "./Icon";
 import { Row, Rows } from "./Rows";
 import { Sheet } from "./Sheet";
@@ -49,20 +49,11 @@ function Choices({ label, options, note, value, onChoose }) {
 
 function FindableChoices({ options, ...list }) {
   const [typed, setTyped] = useState("");
-  const wanted = foldForSearch(typed.trim());
-  const found = options.filter(({ title }) => foldForSearch(title).includes(wanted));
+  const found = foundByName(options, typed, ({ title }) => title);
   const unlisted = found.length - MOST_LISTED;
   return (
     <>
-      <TextBox
-        as={BottomSheetTextInput}
-        label="Find by name"
-        placeholder="Find by name"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={typed}
-        onChange={setTyped}
-      />
+      <FindBox as={BottomSheetTextInput} label="Find by name" value={typed} onChange={setTyped} />
       {found.length > 0 ? (
         <Choices
           {...list}

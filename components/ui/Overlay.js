@@ -10,7 +10,7 @@ import { Text } from "./Text";
  * Draws above every screen while it is mounted, but inside the tree and so under the lock.
  * Props reach the children a render late, so a text box must keep its value in a child's state.
  */
-export function Overlay({ label, role = "dialog", onClose, children }) {
+export function Overlay({ label, onClose, children }) {
   const id = useId();
   const isCovered = useOverlays(({ stack }) => stack.includes(id) && stack.at(-1) !== id);
 
@@ -23,7 +23,7 @@ export function Overlay({ label, role = "dialog", onClose, children }) {
   return (
     <Portal>
       <View
-        role={role}
+        role="dialog"
         aria-label={label}
         aria-modal
         {...outOfReach(isCovered)}

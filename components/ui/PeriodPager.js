@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useDateFormats, useSetting, useToday } from "../../context/journal";
-import { partsOf, toDay } from "../../domain/days";
+import { toDay, yearText } from "../../domain/days";
 import { ALL_TIME, nearestIn, periodOf, shiftPeriods } from "../../domain/periods";
 import { Pager } from "./Pager";
 import { PeriodSheet } from "./PeriodSheet";
@@ -18,7 +18,7 @@ export function PeriodPager({ unit, day, range = ALL_TIME, title, onChange }) {
   const nameOf = {
     week: () => formats.span(period, today),
     month: () => formats.monthAndYear(period.from),
-    year: () => String(partsOf(day).year),
+    year: () => yearText(day),
   };
 
   return (

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Button } from "./Button";
-import { TextBox } from "./Field";
+import { FindBox } from "./FindBox";
 import { Rows } from "./Rows";
 import { Text } from "./Text";
 
@@ -16,13 +16,7 @@ export function SearchableRows({ noun, items, matching, rowOf }) {
   return (
     <>
       {(items.length > WORTH_SEARCHING || text !== "") && (
-        <TextBox
-          label={`Find a ${noun}`}
-          placeholder={`Find a ${noun}`}
-          autoCapitalize="none"
-          value={text}
-          onChange={setText}
-        />
+        <FindBox label={`Find a ${noun}`} value={text} onChange={setText} />
       )}
       {matches.length === 0 ? (
         <Text tone="muted" centered>

@@ -40,5 +40,9 @@ export function isListedOn(history, day) {
   return isWeekly || markOn(history.log, day) === SKIPPED;
 }
 
+/** A habit that is not on the day's list still gets its row once it has a check-in. */
+export const isToTickOn = (history, day) =>
+  isListedOn(history, day) || countOn(history.log, day) > 0;
+
 const isPausedOn = ({ pauses }, day) =>
   pauses.some(({ from, to }) => toDay(from) <= day && (to === null || day <= toDay(to)));

@@ -2,6 +2,11 @@ import { percentOf } from "../figures";
 import { ALL_TIME } from "../periods";
 import { DONE, EXTRA, MISSED, OPEN, stateOn } from "./states";
 
+export const RECENT_DAYS = 30;
+
+/** The range that Dailies draws and sums up. */
+export const recentDaysTo = (today) => ({ from: today - RECENT_DAYS + 1, to: today });
+
 /**
  * Pools the habits' days in a range. `due` is done plus missed, so today counts once it is done:
  * 3 done and 1 missed is 75%. With no due days, `consistency` is null.

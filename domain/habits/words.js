@@ -1,5 +1,8 @@
-import { weekdaysFrom } from "../periods";
-import { counted, withThousands } from "../text";
+import { isWithin, weekdaysFrom, weekOf } from "../periods";
+import { counted, dotted, withThousands } from "../text";
+import { isListedOn, standingOn, weekProgressOn } from "./day";
+import { planOn } from "./plans";
+import { streakOf } from "./streak";
 
 const TIMES = { 1: "once", 2: "twice" };
 const times = (count) => TIMES[count] ?? `${count} times`;
@@ -22,10 +25,38 @@ export function standingText({ look, count, target }) {
 
 export const streakText = (streak) => `${streak} in a row`;
 
-export const weekProgressText = ({ completed, needed }, isThisWeek) =>
+const weekProgressText = ({ completed, needed }, isThisWeek) =>
   completed >= needed
     ? "Done for the week"
     : `${completed} of ${needed} ${isThisWeek ? "this" : "that"} week`;
+
+/** "5 of 8 · 2 of 3 this week · 4 in a row", or the schedule when there is nothing to tell yet. */
+export function habitDayText(history, day, today, calendar) {
+  const { look, count, target } = standingOn(history, day);
+  const week = weekProgressOn(history, day, calendar.weekStart);
+  const streak = day === today ? streakOf(history) : 0;
+  const facts = [
+    look === "skipped" && LOOK_WORDS.skipped,
+    !isListedOn(history, day) && (look === "done" ? "Extra" : LOOK_WORDS.rest),
+    look !== "skipped" && Math.max(target, count) > 1 && `${count} of ${target}`,
+    week && weekProgressText(week, isWithin(weekOf(today, calendar.weekStart), day)),
+    streak > 0 && streakText(streak),
+  ];
+  return dotted(facts) || scheduleText(planOn(history.habit, day), calendar);
+}
+
+/** "2 of 3 done", or null on a day with nothing due. */
+export const progressText = ({ completed, total }) =>
+  total > 0 ? `${completed} of ${total} done` : null;
+
+/** "Last 30 days: 26 done, 3 missed, 1 skipped". */
+export function spokenStandings(standings) {
+  const counts = Object.entries(LOOK_WORDS).flatMap(([look, word]) => {
+    const days = standings.filter((standing) => standing.look === look).length;
+    return days > 0 ? `${days} ${word.toLowerCase()}` : [];
+  });
+  return `Last ${standings.length} days: ${counts.join(", ")}`;
+}
 
 /** "Every day", "8 times a day", "Mon, Wed, Fri" or "3 times a week, twice a day". */
 export function scheduleText(plan, calendar) {
@@ -66,3 +97,12 @@ function dueDaysText({ scheduleType, weekdays, timesPerWeek }, { formats, weekSt
 /** "20 of 22 due days". */
 export const tallyText = ({ done, due }) =>
   due === 0 ? "no due days" : `${withThousands(done)} of ${counted(due, "due day")}`;
+
+/** What a mood link lacks before it may be shown. */
+export function stillNeededText({ done, notDone }) {
+  const needs = [
+    done.daysNeeded > 0 && `${counted(done.daysNeeded, "more rated day")} with it done`,
+    notDone.daysNeeded > 0 && `${counted(notDone.daysNeeded, "more rated day")} without it`,
+  ];
+  return `A fair comparison needs ${needs.filter(Boolean).join(", and ")}.`;
+}

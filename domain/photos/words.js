@@ -1,5 +1,5 @@
 import { firstFew } from "../text";
-import { LARGEST_PICTURE_MB, MOST_PHOTOS_A_DAY } from "./picture";
+import { LARGEST_PICTURE_MB, MOST_PHOTOS_A_DAY, momentOf } from "./picture";
 
 const MOST_NAMED = 5;
 
@@ -33,3 +33,11 @@ export const spokenPhoto = ({ entryDate, missing, backupState }, formats) =>
   ]
     .filter(Boolean)
     .join(". ");
+
+/** The time, if the photo was taken on its own day, and otherwise "Taken Mar 3". */
+export function takenText({ takenAt, entryDate }, timeZone, formats) {
+  const { date, time } = momentOf(takenAt, timeZone);
+  return date === entryDate
+    ? formats.time(time)
+    : `Taken ${formats.nearby(date, entryDate, "short")}`;
+}

@@ -49,3 +49,15 @@ export const boxesMeet = (a, b, gap = 0) =>
   b.left < a.right + gap &&
   a.top < b.bottom + gap &&
   b.top < a.bottom + gap;
+
+/** The towns whose whole name fits, clear of the pin, placed from the middle of the view. */
+export function townsInView(tiles, { width, height }, pinBox) {
+  const [across, down] = [width / 2, height / 2];
+  const fits = (box) =>
+    box.left > -across && box.right < across && box.top > -down && box.bottom < down;
+  return tiles
+    .flatMap(({ towns = [], ...tile }) =>
+      towns.map(([name, x, y]) => ({ name, x: tile.x + x - across, y: tile.y + y - down })),
+    )
+    .filter((town) => fits(boxOfTown(town)) && !boxesMeet(boxOfTown(town), pinBox));
+}

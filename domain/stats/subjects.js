@@ -14,6 +14,13 @@ export const tagSubject = ({ id, name, color }, { daysByTag }) => ({
   filters: { tagId: id },
 });
 
+/** The tags that are on any day, the most used first. */
+export const usedTagSubjects = (tags, moodDays) =>
+  tags
+    .map((tag) => tagSubject(tag, moodDays))
+    .filter(({ days }) => days.length > 0)
+    .sort((a, b) => b.days.length - a.days.length);
+
 export const placeSubject = (location, { daysByPlace }) => ({
   kind: "place",
   id: location.id,
@@ -52,3 +59,9 @@ export function habitDaysOf({ from, states }, range, isWanted) {
 
 /** Names a subject among those of every kind. */
 export const subjectKey = (kind, id) => `${kind} ${id}`;
+
+/** The `tag`, or the habit's `history`, that such a key names. Neither, once it is deleted. */
+export const tagOrHabitOf = (key, { tags = [], histories = [] }) => ({
+  tag: tags.find(({ id }) => subjectKey("tag", id) === key),
+  history: histories.find(({ habit }) => subjectKey("habit", habit.id) === key),
+});

@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { radius, space } from "../../design";
 import { counted } from "../../domain/text";
-import { PhotoThumbnail } from "../photos";
 import { Text } from "../ui";
+import { PhotoThumbnail } from "./PhotoThumbnail";
 
 /** A day's first photos, sharing the room that `style` gives them, and a count of the rest. */
 export function PhotoRow({ photos, most, style }) {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
-import { Icon, Text } from "../ui";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
 
 /** A row that is there to be read: a title, and a sentence or two. */
 export function Fact({ icon, title, children }) {
