@@ -13,7 +13,6 @@ export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"];
 
 const SHORTEST_MONTH_NAME = 3;
 const SPREADSHEET_DAY_ZERO = dayFrom(1899, 12, 30);
-const LAST_SHORT_YEAR = 68;
 const MINUTES_PER_DAY = 1440;
 
 /** "sep", "sept" and "septembre" are all 9. A start that two months share is null. */
@@ -31,18 +30,25 @@ export const twoDigits = (number) => String(number).padStart(2, "0");
 
 /** Null if there is no such day. */
 export function dateFrom(year, month, dayOfMonth) {
-  const century = String(year).length === 2 ? (year > LAST_SHORT_YEAR ? "19" : "20") : "";
-  const date = `${century}${year}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;
+  const date = `${year}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;
   return isDate(date) ? date : null;
 }
 
 /** Every date that a text can mean, as `{ date }`, with its `order` where that had to be assumed. */
-export function readingsOf(text) {
+export function readingsOf(text, today) {
   if (isDate(text)) return [{ date: text }];
-  return possibleReadings(text.replace(/[T\s]\d\d?:\d\d.*/, "")).filter(({ date }) => date);
+  const withoutTime = text.replace(/[T\s]\d\d?:\d\d.*/, "");
+  return possibleReadings(withoutTime, today).filter(({ date }) => date);
 }
 
-function possibleReadings(text) {
+/** A journal looks back, so "65" is 1965. */
+function fullYear(year, today) {
+  if (year.length !== 2) return year;
+  return `20${year}` <= today.slice(0, 4) ? `20${year}` : `19${year}`;
+}
+
+function possibleReadings(text, today) {
+  const dateIn = (year, month, dayOfMonth) => dateFrom(fullYear(year, today), month, dayOfMonth);
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
     return [{ date: toDate(SPREADSHEET_DAY_ZERO + parseInt(text, 10)) }];
   }
@@ -52,14 +58,14 @@ function possibleReadings(text) {
     const words = foldForSearch(text).match(/[a-z]+/g) ?? [];
     const month = words.map((word) => MONTHS.get(word)).findLast(Boolean);
     const [year, dayOfMonth] = first.length === 4 ? [first, second] : [second, first];
-    return [{ date: dateFrom(year, month, dayOfMonth) }];
+    return [{ date: dateIn(year, month, dayOfMonth) }];
   }
   if (numbers.length !== 3) return [];
   if (first.length === 4) return [{ date: dateFrom(first, second, third) }];
   const dates = {
-    dayFirst: dateFrom(third, second, first),
-    monthFirst: dateFrom(third, first, second),
-    yearFirst: text.includes("-") && dateFrom(first, second, third),
+    dayFirst: dateIn(third, second, first),
+    monthFirst: dateIn(third, first, second),
+    yearFirst: text.includes("-") && dateIn(first, second, third),
   };
   return DATE_ORDERS.map((order) => ({ order, date: dates[order] }));
 }

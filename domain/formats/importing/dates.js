@@ -12,12 +12,12 @@ const soleDateOf = (readings) =>
  * Sets the `date` of rows that have a `label` and a `dateText`, and gives those that got one.
  * "03/04/2025" is settled by `fits(date, row)`, or else by the file's other dates, and never guessed.
  */
-export async function settleDates(rows, { report, findings }, fits = () => true) {
+export async function settleDates(rows, { report, findings, today }, fits = () => true) {
   const ruledOut = new Set();
   const doubtful = [];
 
   await eachRecord(rows, "Reading the dates", report, (row) => {
-    const readings = readingsOf(row.dateText);
+    const readings = readingsOf(row.dateText, today);
     if (readings.length === 0) return findings.leaveOut(row.label, UNDATED);
     row.date = soleDateOf(readings) ?? soleDateOf(readings.filter(({ date }) => fits(date, row)));
     if (!row.date) return doubtful.push({ row, readings });

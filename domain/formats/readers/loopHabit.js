@@ -84,7 +84,7 @@ function amountsRule({ times, days, target, unit, isCeiling }, rows) {
 function stepFor(target, rows) {
   // It takes two ticks to show a day as partly done.
   const fellShort = (row) => isAmount(row) && row.value < target * ONE;
-  if (target <= 1 && rows.some(fellShort)) return target / 2;
+  if (target <= 1) return rows.some(fellShort) ? target / 2 : target;
   let step = 1;
   while (target / step > HIGHEST_TARGET) step *= 10;
   return step;

@@ -67,6 +67,16 @@ test("day and month are told apart by another date or the weekday, or the file i
   );
 });
 
+test("a year of two digits is never one to come", async () => {
+  const file = aDaylioCsv("3/14/25,,,,good,,,", "3/14/65,,,,good,,,");
+  expect(await column(0, file)).toEqual(["1965-03-14", "2025-03-14"]);
+});
+
+test("a typed ampersand stays one, and an escaped sign is read", async () => {
+  const file = aDaylioCsv("2025-03-03,,,,good,,,salt&nothing ?a=1&region=2 Tom &amp; Jo &lt;3");
+  expect(await column(3, file)).toEqual(["salt&nothing ?a=1&region=2 Tom & Jo <3"]);
+});
+
 test("built-in moods are known in the file’s own language only", async () => {
   expect(await column(1, ofMoods("awful", "bad", "meh", "good", "rad", "super"))).toEqual([
     2,

@@ -60,6 +60,19 @@ test("a day short of a target of one stays short of it", async () => {
   expect(marksOf(records)).toEqual([["04: 1", "03: 2"]]);
 });
 
+test("a target below one is what a tick stands for", async () => {
+  const { records, imported } = await readingOf(
+    zipOf({
+      "Habits.csv": `${LOOP_HEADER}\n001,Row,NUMERICAL,,,1,1,,km,AT_LEAST,0.5,false`,
+      "001 Row/Checkmarks.csv": "Date,Value,Notes\n2025-03-04,1500,\n2025-03-03,500,",
+    }),
+  );
+  expect(marksOf(records)).toEqual([["04: 3", "03: 1"]]);
+  expect([...imported.habitChanges.values()]).toEqual([
+    "Was 0.5 km a day. One tick stands for 0.5 km.",
+  ]);
+});
+
 test.each(["Description", "Question,Description"])(
   "an old export with %s is read, also from a folder",
   async (columns) => {
