@@ -46,7 +46,7 @@ export function useRestore() {
       })(),
     restore: attempt(async (report) => {
       const accepted = await acceptOffer(journal, offer, report);
-      setStep({ outcome: { ...accepted, source: offer.source, remarks: offer.imported?.remarks } });
+      setStep({ outcome: { ...accepted, source: offer.source, imported: offer.imported } });
     }),
   };
 }

@@ -1,11 +1,14 @@
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 import { OTHER_APPS } from "../../constants/otherApps";
+import { remarksOnUnrated } from "../../domain/formats/importing/moods";
 import { Button, EmptyNotice } from "../ui";
 import { OutcomeRows } from "./OutcomeRows";
 
 export function RestoreSummary({ outcome, onChoose }) {
-  const appName = OTHER_APPS[outcome.source]?.name;
+  const { source, imported } = outcome;
+  const appName = OTHER_APPS[source]?.name;
+  const remarks = imported && [...remarksOnUnrated(imported.scale), ...imported.remarks];
   return (
     <>
       <View role="status" aria-live="polite">
@@ -15,7 +18,7 @@ export function RestoreSummary({ outcome, onChoose }) {
           message="You will find it in your calendar, Dailies and Stats."
         />
       </View>
-      <OutcomeRows title="What changed" outcome={outcome} remarks={outcome.remarks} />
+      <OutcomeRows title="What changed" outcome={outcome} remarks={remarks} />
       <Button kind="quiet" title="Choose another file" onPress={onChoose} />
     </>
   );

@@ -8,6 +8,7 @@ import { LONGEST_TAG_NAME } from "../../tags/schema";
 import { foldCase, tidyName } from "../../text";
 import { createMoodTally, ratedBy } from "./moods";
 import { createNameFitter, idFromName } from "./names";
+import { remembering } from "./remembering";
 
 /** `listedTags` names all the tags that the other app keeps, used or not. */
 export async function entriesOf({ moments, listedTags = [] }, { report, findings }) {
@@ -20,15 +21,15 @@ export async function entriesOf({ moments, listedTags = [] }, { report, findings
   const [entries, keysByDate] = [[], new Map()];
   await eachRecord([...days.keys()].sort(), "Putting the days together", report, (date) => {
     const day = days.get(date).sort(inTimeOrder);
-    const names = day.flatMap((moment) => moment.tags ?? []).map(tidyName);
+    const tagIds = day.flatMap((moment) => moment.tags ?? []).map(tags.idOf);
     keysByDate.set(date, day.flatMap((moment) => moment.moods ?? []).map(moods.keyOf));
     if (keysByDate.get(date).length > 1) findings.remark("joinedDay", date);
-    if (names.includes("")) findings.remark("namelessTag", date);
+    if (tagIds.includes(null)) findings.remark("namelessTag", date);
     entries.push({
       id: `day-${date}`,
       date,
       noteHtml: day.length === 1 ? day[0].noteHtml : day.map(headedNote).join(""),
-      tagIds: names.filter(Boolean).map(tags.idOf),
+      tagIds: tagIds.filter(Boolean),
       bookmarked: day.some(({ bookmarked }) => bookmarked === true),
       status: "complete",
       createdAt: writtenAt(day[0]),
@@ -61,7 +62,10 @@ function createTagList(findings) {
   const tags = new Map();
   const fit = createNameFitter(LONGEST_TAG_NAME, findings);
   return {
-    idOf(name) {
+    /** Null for a tag with no name. */
+    idOf: remembering((written) => {
+      const name = tidyName(written);
+      if (!name) return null;
       const key = foldCase(name);
       if (!tags.has(key)) {
         tags.set(key, {
@@ -71,7 +75,7 @@ function createTagList(findings) {
         });
       }
       return tags.get(key).id;
-    },
+    }),
     has: (name) => tags.has(foldCase(name)),
     list: () => [...tags.values()],
   };

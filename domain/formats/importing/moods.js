@@ -1,8 +1,9 @@
 // Another app's mood is `{ name, rating }`. Its rating is null while its level is not known.
 import { totalOf } from "../../lists";
 import { eachRecord } from "../../progress";
-import { tidyName } from "../../text";
+import { counted, firstFew, shortened, tidyName } from "../../text";
 import { asKeyword } from "./loose";
+import { remembering } from "./remembering";
 
 /** What the steps of a scale become, worst first. */
 export const FIVE_STEPS = [2, 4, 6, 8, 10];
@@ -11,9 +12,10 @@ export const SEVEN_STEPS = [1, 2, 4, 6, 7, 9, 10];
 /** Gathers the moods that a file uses, each once, with a `key` and a `count`. */
 export function createMoodTally() {
   const moods = new Map();
+  const keywordOf = remembering(asKeyword);
   return {
     keyOf({ name, rating }) {
-      const key = `${rating} ${asKeyword(name)}`;
+      const key = `${rating} ${keywordOf(name)}`;
       if (!moods.has(key)) {
         moods.set(key, { key, name: tidyName(name), rating, isKnown: rating !== null, count: 0 });
       }
@@ -41,3 +43,12 @@ export const withMoodRating = (scale, key, rating) => ({
   ...scale,
   moods: scale.moods.map((mood) => (mood.key === key ? { ...mood, rating } : mood)),
 });
+
+/** What the summary says of the moods that were given no rating: one remark, or none. */
+export function remarksOnUnrated({ moods }) {
+  const names = moods.filter(({ rating }) => !rating).map(({ name }) => `“${shortened(name)}”`);
+  if (names.length === 0) return [];
+  const title = `${counted(names.length, "mood")} left unrated`;
+  const text = `No rating came from ${firstFew(names)}. To fill in unrated days, import the file again and choose one.`;
+  return [{ title, text }];
+}
