@@ -1,8 +1,18 @@
 import { acceptOffer, withMoodRated } from "../../actions/restore";
+import { textOfNote } from "../../domain/notes/text";
 import { Cancelled } from "../../domain/progress";
 import { openTestJournal } from "../../test/journal";
 import { exportedJson, filesHolding, pick, restore } from "../../test/journalFiles";
-import { DAYLIO_CSV, LOOP_FILES, PIXELS, PIXY, aDaylioBackup, zipOf } from "../../test/otherApps";
+import {
+  DAYLIO_CSV,
+  LOOP_FILES,
+  PIXELS,
+  PIXY,
+  aDaylioBackup,
+  aDaylioCsv,
+  zipOf,
+} from "../../test/otherApps";
+import { readingOf } from "../../test/readings";
 
 const backup = aDaylioBackup(JSON.stringify({ width: 3024, height: 4032, gps: "at home" }));
 const FILES = [DAYLIO_CSV, backup, PIXELS, PIXY, zipOf(LOOP_FILES)];
@@ -18,6 +28,27 @@ test("the files of all the apps join, and none adds anything a second time", asy
   for (const file of FILES)
     expect(await restore(journal, file)).toMatchObject({ hasChanges: false });
 });
+
+test("a later export of a day that went on repeats none of its notes", async () => {
+  const journal = await openTestJournal();
+  const rows = ["21:00,rad,,,Dance", "13:00,meh,,,Soup", "08:00,bad,,,Fog"];
+  for (const count of [1, 2, 3, 1]) {
+    await restore(journal, aDaylioCsv(...rows.slice(-count).map((row) => `2025-03-03,,,${row}`)));
+  }
+  const [{ noteHtml }] = (await exportedJson(journal)).entries;
+  expect(textOfNote(noteHtml)).toBe("08:00 · bad\nFog\n13:00 · meh\nSoup\n21:00 · rad\nDance");
+});
+
+test.each(["backup.daylio", "dayhue.json", "Habits.csv", "002/Checkmarks.csv"])(
+  "junk zipped as %s is refused by its start",
+  async (name) => {
+    const shares = [];
+    const report = async (stage, share) => stage === "Reading the file" && shares.push(share);
+    const zip = zipOf({ ...LOOP_FILES, [name]: "A".repeat(4_000_000) });
+    await expect(readingOf(zip, { report })).rejects.toThrow("damaged");
+    expect(Math.max(...shares)).toBeLessThan(0.5);
+  },
+);
 
 test("the ratings that the person chooses are the ones stored", async () => {
   const journal = await openTestJournal();

@@ -40,6 +40,8 @@ test.each([
   ["<p>Ran 15</p>", "<p>Ran 1</p>", "<p>Ran 15</p><p><br></p><p>Ran 1</p>"],
   ["<p>Soup, then bed</p>", "<p>Soup</p>", "<p>Soup, then bed</p>"],
   ["<p>今日は雨でした</p>", "<p>今日は雨</p>", "<p>今日は雨でした</p>"],
+  ["<p>Rain.</p>", "<p>Rain.</p><p>Soup.</p>", "<p>Rain.</p><p>Soup.</p>"],
+  ["happy", "not happy", "happy<p><br></p>not happy"],
   ["<p><br></p>", "<p>Soup.</p>", "<p>Soup.</p>"],
   ["<p>Rain.</p>", "", "<p>Rain.</p>"],
 ])("the note %s with the file's %s is %s", async (mine, theirs, noteHtml) => {

@@ -3,6 +3,7 @@ import { Refusal } from "../refusal";
 import { UNREADABLE } from "./limits";
 
 const CHUNK = 262_144;
+const OPENING_LENGTH = 8192;
 
 export const READING = "Reading the file";
 
@@ -16,8 +17,11 @@ export const textOfFile = (file, report) =>
     }
   });
 
-/** The text of the chunks that `feed(take)` gives. Any that is not UTF-8 is refused, not garbled. */
-export async function textFrom(feed) {
+/**
+ * The text of the chunks that `feed(take)` gives. Any that is not UTF-8 is refused, not garbled.
+ * A long one whose start does not match `opening` is refused with the rest unread.
+ */
+export async function textFrom(feed, opening = /^/) {
   const decoder = new TextDecoder("utf-8", { fatal: true });
   const parts = [];
   function decode(bytes, stream) {
@@ -27,7 +31,15 @@ export async function textFrom(feed) {
       throw new Refusal(stream ? UNREADABLE.notText : UNREADABLE.damaged);
     }
   }
-  await feed((bytes) => decode(bytes, true));
+  let start = "";
+  await feed((bytes) => {
+    decode(bytes, true);
+    if (start.length === OPENING_LENGTH) return;
+    start = (start + parts.at(-1)).slice(0, OPENING_LENGTH);
+    if (start.length === OPENING_LENGTH && !opening.test(start)) {
+      throw new Refusal(UNREADABLE.damaged);
+    }
+  });
   decode(new Uint8Array(0), false);
   return parts.join("");
 }

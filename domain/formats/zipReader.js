@@ -15,7 +15,7 @@ const OPTIONS = { useWebWorkers: false, strictness: "tolerant" };
 export const isZip = async (file) =>
   String.fromCharCode(...(await file.read(0, 4))) === "PK\x03\x04";
 
-/** A zip's members as `{ name, size, text(), bytes() }`. Each is read only when it is asked for. */
+/** A zip's members as `{ name, size, text(opening), bytes() }`, each read only when asked for. */
 export async function openZip(file, report) {
   const entries = await entriesOf(file, report).catch(refuse);
   const unpacked = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
@@ -63,7 +63,7 @@ function memberOf(entry, report) {
   return {
     name: entry.filename.replaceAll("\\", "/"),
     size,
-    text: (reportTo = report) => textFrom((take) => unpack(reportTo, take)),
+    text: (opening, reportTo = report) => textFrom((take) => unpack(reportTo, take), opening),
     async bytes() {
       requireReadable(entry);
       const bytes = new Uint8Array(size);

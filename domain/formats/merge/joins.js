@@ -14,10 +14,14 @@ const wordsOf = (text) => text.replace(IMPORTED_TIME, "").match(WORD_OR_SIGN)?.j
 
 function joinNotes(mine, theirs, gap, textOf = String) {
   if (mine === theirs) return mine;
-  const [kept, offered] = [mine, theirs].map((note) => wordsOf(textOf(note)));
+  const [myText, theirText] = [textOf(mine), textOf(theirs)];
+  const [kept, offered] = [wordsOf(myText), wordsOf(theirText)];
   if (!offered) return mine;
   if (!kept) return theirs;
-  return ` ${kept} `.includes(` ${offered} `) ? mine : mine + gap + theirs;
+  if (` ${kept} `.includes(` ${offered} `)) return mine;
+  // A later export of a day has the phone's whole lines, formatting and all, among further ones.
+  const isContinued = theirs.includes(mine) && `\n${theirText}\n`.includes(`\n${myText}\n`);
+  return isContinued ? theirs : mine + gap + theirs;
 }
 
 const joinEntries = (mine, theirs) => ({

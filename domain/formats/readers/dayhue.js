@@ -16,7 +16,7 @@ export const dayhue = {
     const folder = journal.name.slice(0, -ARCHIVED_JSON.length);
     const byName = new Map(members.map((member) => [member.name, member]));
     return {
-      exported: parseJson(await journal.text()),
+      exported: parseJson(await journal.text(/^\s*\{/)),
       photoFileOf: ({ id }) => byName.get(folder + photoPathOf(id)),
     };
   },

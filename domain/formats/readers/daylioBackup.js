@@ -26,7 +26,7 @@ export const daylioBackup = {
   recognises: ({ json, text = "", members }) =>
     isBackup(json) || ENCODED_JSON.test(text) || Boolean(journalAmong(members)),
   read: importing(async ({ json, text, members }, context) => {
-    const encoded = text ?? (await journalAmong(members)?.text());
+    const encoded = text ?? (await journalAmong(members)?.text(ENCODED_JSON));
     const backup = json ?? parseJson(await textOfBase64(encoded, context.report));
     if (!isBackup(backup)) throw new Refusal(UNREADABLE.foreign);
 

@@ -12,6 +12,7 @@ import { loopValueOf, routineOfLoopHabit } from "./loopHabit";
 
 const HABITS = "Habits.csv";
 const HISTORY = /^(\d+)[^/]*\/Checkmarks\.csv$/;
+const END_OF_A_DATE = /\d"?[,;\t]/;
 // Before Loop 2.3.1 a habit's history has no header.
 const NO_HEADER = { names: ["date", "value", "notes"], index: -1, delimiter: "," };
 
@@ -21,7 +22,7 @@ export const loop = {
   read: importing(async ({ members }, context) => {
     const list = memberNamed(members, HABITS);
     const histories = historiesBeside(list, members);
-    const habits = await readHabits(await list.text(), context);
+    const habits = await readHabits(await list.text(/position/i), context);
     const found = { moments: [], routines: [] };
     let rowCount = 0;
 
@@ -87,7 +88,7 @@ function readHabits(text, { report, findings }) {
 }
 
 async function readHistory(member, habit, context) {
-  const text = await member.text(context.report);
+  const text = await member.text(END_OF_A_DATE, context.report);
   const header = /^\d/.test(text) ? null : findHeader(text, (names) => names.includes("value"));
   const rows = await readTable(
     text,
