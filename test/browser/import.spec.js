@@ -45,6 +45,7 @@ test("a backup’s photo is stored upright, with no word of where it was taken",
   await expect(app.button("foggy: not rated")).toBeVisible();
   await app.button("Import").click();
   await expect(app.heading("What changed")).toBeVisible();
+  await expect(page.getByText("No rating came from “foggy”.")).toBeVisible();
   await expect(page.getByText("Voice memo of 2025-03-03: Dayhue keeps no sound.")).toBeVisible();
 
   const [{ localUri }] = await app.query("SELECT localUri FROM photos");
@@ -59,7 +60,7 @@ test("the help leads to Loop’s zip, whose preview says what each habit becomes
 }) => {
   await app.start({ records: {}, path: "/restore" });
   await page.getByRole("button", { name: /^Loop/ }).click();
-  await expect(page.getByText("Choose Export as CSV.")).toBeVisible();
+  await expect(page.getByText("Look for the export as CSV.")).toBeVisible();
   await app.button("Done").click();
   await chooseContent(page, zipOf(LOOP_FILES));
   await expect(page.getByText("Once a week. Was 3 times in 14 days.")).toBeVisible();
