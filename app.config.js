@@ -1,5 +1,8 @@
 const { version } = require("./package.json");
 
+const APP_ID = "app.dayhue.journal";
+// The stores want a higher one with every upload.
+const BUILD = 1;
 const LIGHT_PAGE = "#F6F6F6";
 const DARK_PAGE = "#0E0E10";
 const CAMERA_REASON = "Dayhue uses the camera to take photos for your journal.";
@@ -12,11 +15,22 @@ module.exports = {
   platforms: ["ios", "android"],
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: "app.dayhue.journal", supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Otherwise a new iPhone would get the journal without its settings.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
-    package: "app.dayhue.journal",
-    // Photos come through the system's picker, so the app never asks to read the library.
+    package: APP_ID,
+    versionCode: BUILD,
+    // Without it a reminder may come an hour late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    // Libraries and the template add these. Photos come through the system's picker.
     blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -29,7 +43,8 @@ module.exports = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
-    "expo-localization",
+    // The words are English, and a mirrored page would not match the drawings on it.
+    ["expo-localization", { supportsRTL: false }],
     "expo-sqlite",
     require.resolve("./scripts/withBackupRules"),
     [
@@ -44,7 +59,12 @@ module.exports = {
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#36B767" }],
     [
       "expo-camera",
-      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
     ],
     [
       "expo-image-picker",
@@ -60,6 +80,8 @@ module.exports = {
         locationWhenInUsePermission: "Dayhue pins a day to where you are, only when you ask it to.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // Apple wants a reason because the library links Core Motion. It is never asked for.
+        motionUsagePermission: "Dayhue does not use your motion activity.",
       },
     ],
     [
