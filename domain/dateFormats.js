@@ -18,12 +18,15 @@ const DAY_STYLES = {
 
 /** Dates and times in the device's spelling. Each day style takes a date or a day number. */
 export function createDateFormats({ languageTag, uses24HourClock }) {
+  // The months on screen are Gregorian, also where the language has a calendar of its own.
+  const locale = `${languageTag.split("-u-")[0]}-u-ca-gregory`;
+
   // Making a formatter is slow, and so is each call on Android, so both are kept.
   function speller(options) {
     const spelled = new Map();
     let formatter;
     return (instant) => {
-      formatter ??= new Intl.DateTimeFormat(languageTag, { ...options, timeZone: "UTC" });
+      formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
       if (!spelled.has(+instant)) spelled.set(+instant, formatter.format(instant));
       return spelled.get(+instant);
     };

@@ -44,3 +44,11 @@ test("dates and times are spelled as the device spells them", () => {
   expect(american.time("21:05")).toMatch(/^9:05\sPM$/);
   expect(british.time("21:05")).toBe("21:05");
 });
+
+test.each([
+  ["th-TH", "มีนาคม 2025"],
+  ["en-US-u-ca-persian", "March 2025"],
+])("a phone set to %s still names the Gregorian month", (languageTag, name) => {
+  const formats = createDateFormats({ languageTag });
+  expect(formats.monthAndYear("2025-03-03").replace("ค.ศ. ", "")).toBe(name);
+});
