@@ -23,6 +23,7 @@ import { RichEditor } from "./RichEditor";
 import { secrets } from "./secrets";
 import { sqlite } from "./sqlite";
 import { systemSettings } from "./systemSettings";
+import { SystemTheme } from "./SystemTheme";
 import { webFonts } from "./webFonts";
 
 /** A phone's ports. An entry adds `notifier` and `photoStore`. Capitalised ones are components. */
@@ -53,6 +54,7 @@ export const devicePorts = {
   shareSheet,
   sqlite,
   systemSettings,
+  SystemTheme,
   TimePicker,
   webFonts,
   Viewfinder,

@@ -3,7 +3,8 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { JournalContext, useJournalStore, useSetting } from "../../context/journal";
+import { useAppearance } from "../../context/appearance";
+import { JournalContext, useJournalStore, usePorts, useSetting } from "../../context/journal";
 import { useHasOverlay } from "../../context/overlays";
 import { LockGate } from "../lock";
 import { outOfReach } from "../ui";
@@ -36,6 +37,7 @@ export function AppShell() {
 function OpenJournal() {
   return (
     <Themed choice={useSetting("theme")}>
+      <SystemParts />
       <GestureHandlerRootView>
         <LockGate>
           <PortalProvider>
@@ -49,6 +51,11 @@ function OpenJournal() {
       </GestureHandlerRootView>
     </Themed>
   );
+}
+
+function SystemParts() {
+  const { SystemTheme } = usePorts();
+  return <SystemTheme choice={useSetting("theme")} ground={useAppearance().colors.page} />;
 }
 
 function UnderOverlays({ children }) {

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useMemo, useState } from "react";
@@ -13,6 +14,7 @@ export function Themed({ choice, children }) {
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
   const { left, right } = useSafeAreaInsets();
   const [width, setWidth] = useState(useWindowDimensions().width);
+  const barInk = theme.scheme === "dark" ? "light" : "dark";
   const ground = { backgroundColor: theme.colors.page, paddingLeft: left, paddingRight: right };
 
   return (
@@ -20,7 +22,8 @@ export function Themed({ choice, children }) {
       style={[styles.fill, ground]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
+      <StatusBar style={barInk} />
+      <NavigationBar style={barInk} />
       <AppearanceContext value={theme}>
         <AppWidthContext value={width - left - right}>
           <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>

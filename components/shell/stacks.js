@@ -1,13 +1,14 @@
 import { Stack } from "expo-router";
 import { useSetting } from "../../context/journal";
 
-const OWN_HEADERS = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back, and would take the swipes of rows, charts and photos.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** Onboarding runs once. Until it has, no link leads into the journal. */
 export function RootStack() {
   const onboarded = useSetting("onboarded");
   return (
-    <Stack screenOptions={OWN_HEADERS}>
+    <Stack screenOptions={SCREEN_OPTIONS}>
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(journal)" />
       </Stack.Protected>
@@ -19,5 +20,5 @@ export function RootStack() {
 }
 
 export function JournalStack() {
-  return <Stack screenOptions={OWN_HEADERS} />;
+  return <Stack screenOptions={SCREEN_OPTIONS} />;
 }

@@ -31,10 +31,14 @@ export function TextBox({ as: Input = TextInput, label, invalid, onChange, style
     <Input
       aria-label={label}
       aria-invalid={invalid}
+      cursorColor={colors.text}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}
       onChangeText={onChange}
       placeholderTextColor={colors.muted}
+      // iOS lifts a box of several lines above the keyboard only if it does not scroll by itself.
+      scrollEnabled={!rest.multiline}
+      selectionHandleColor={colors.text}
       style={[styles.box, rest.multiline && styles.multiline, invalid && styles.invalid, style]}
       {...rest}
     />

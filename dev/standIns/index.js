@@ -18,7 +18,16 @@ import { photoLibrary } from "./photoLibrary";
 import { DatePicker, TimePicker } from "./pickers";
 import { position } from "./position";
 import { sqlite } from "./sqlite";
-import { backButton, haptics, isOnline, locale, network, secrets, systemSettings } from "./system";
+import {
+  SystemTheme,
+  backButton,
+  haptics,
+  isOnline,
+  locale,
+  network,
+  secrets,
+  systemSettings,
+} from "./system";
 import { RichEditor, webFonts } from "./webView";
 
 /** The ports in a browser: the phone's own where they work there, and stand-ins where not. */
@@ -51,6 +60,7 @@ export const browserPorts = {
   shareSheet,
   sqlite,
   systemSettings,
+  SystemTheme,
   TimePicker,
   webFonts,
   Viewfinder,

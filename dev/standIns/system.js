@@ -50,6 +50,8 @@ export const secrets = {
   remove: async (name) => localStorage.removeItem(`dev.secret.${name}`),
 };
 
+export const SystemTheme = () => null;
+
 export const systemSettings = {
   open: async () => console.info("A phone would open its settings. Here, use the dev panel."),
 };
