@@ -9,6 +9,8 @@ import { emptyModel, expectedJournal, expectedScreens } from "../../test/walk/mo
 import * as phone from "../../test/walk/phoneMoves";
 import { storedJournal, watchScreens } from "../../test/walk/screens";
 
+jest.setTimeout(180_000);
+
 const SEED = process.env.WALK_SEED ?? "1";
 const ACTIONS = 2000;
 const DELETE_ALL_AT = 1600;

@@ -6,11 +6,11 @@ import { edit, entryOn } from "./model";
 const TAGS = ["work", "été", "friends", "дом", "50%", "ill"];
 const PLACES = ["Home", "Office", "Café Olé", "Porto"];
 
-const joined = (names, name) => [...new Set([...names, name])];
+const joined = (names, name) => [...new Set([...names, name])].sort();
 
 /** With a `to` of null, the name is just taken out. */
 const renamed = (names, from, to) =>
-  [...new Set(names.map((name) => (name === from ? to : name)))].filter(Boolean);
+  [...new Set(names.map((name) => (name === from ? to : name)))].filter(Boolean).sort();
 
 export function typeTag({ journal, model, chance, day, date }) {
   const name = chance.oneOf(TAGS);

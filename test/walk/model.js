@@ -72,14 +72,13 @@ export function expectedScreens(model, { today, openDay, month }) {
   const monthOf = (field) =>
     inMonth((entry) => entry[field]).map((day) => [day, model.entries[day][field]]);
   const usesOf = (names, has) =>
-    names.toSorted().map((name) => {
+    names.map((name) => {
       const holds = (entry) => has(entry, name);
       return { name, uses: where(holds).length, inMonth: inMonth(holds) };
     });
-  const { status, ...entry } = entryOn(model, openDay);
 
   return {
-    editor: { ...entry, tags: entry.tags.toSorted(), status, exists: openDay in model.entries },
+    editor: { ...entryOn(model, openDay), exists: openDay in model.entries },
     calendar: { ratings: monthOf("rating"), photos: monthOf("photos") },
     timeline: where((one) => canBeSaved(one) || one.bookmarked).reverse(),
     found: where(({ note }) => note.includes("Café")).reverse(),
@@ -98,9 +97,7 @@ export function expectedScreens(model, { today, openDay, month }) {
 
 /** What `storedJournal` should find. */
 export const expectedJournal = ({ entries, habits }) => ({
-  entries: Object.fromEntries(
-    Object.entries(entries).map(([day, entry]) => [day, { ...entry, tags: entry.tags.toSorted() }]),
-  ),
+  entries,
   marks: habits.map(({ marks }) => marks),
   photoFiles: Object.values(entries).reduce((sum, { photos }) => sum + photos, 0),
 });

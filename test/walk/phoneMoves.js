@@ -7,7 +7,16 @@ import { exported, restore } from "../journalFiles";
 import { aNote } from "./dayMoves";
 import { edit, emptyModel } from "./model";
 
-export const FOLLOWERS = [followTypedNotes];
+/** Locking and flushing the file for every statement would take most of the walk's time. */
+function spareTheDisk({ database }) {
+  const sparing = database.read(async (db) => {
+    await db.all("PRAGMA locking_mode = EXCLUSIVE");
+    await db.all("PRAGMA synchronous = OFF");
+  });
+  return () => sparing;
+}
+
+export const FOLLOWERS = [spareTheDisk, followTypedNotes];
 
 const HOUR = 3_600_000;
 const ZONES = ["Pacific/Auckland", "Europe/Lisbon", "America/Los_Angeles"];

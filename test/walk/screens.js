@@ -70,8 +70,8 @@ function shownBy(values, journal, month) {
   const { entry, glance, moodDays, timeline, search, tags, locations, habits, events } = values;
   const { weekStart } = journal.settings.getState();
   const usesOf = (records, field, daysById) =>
-    records.toSorted(byName).map(({ id, name, [field]: uses }) => {
-      return { name, uses, inMonth: daysById.get(id)?.toSorted() ?? [] };
+    [...records].sort(byName).map(({ id, name, [field]: uses }) => {
+      return { name, uses, inMonth: [...(daysById.get(id) ?? [])].sort() };
     });
 
   return {
