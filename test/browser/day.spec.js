@@ -98,16 +98,14 @@ test("On this day recalls earlier years, and opens one", async ({ app, page }) =
   await expect(app.heading("On this day")).toBeHidden();
 });
 
-test("after a gap, a welcome offers its days one by one", async ({ app, page }) => {
+test("after a gap, a welcome offers its days, a tap for each", async ({ app, page }) => {
   await app.start({ records: { entries: [anEntry("2027-01-08", { rating: 5 })] } });
   await app.button("Fill them in").click();
   const sheet = page.getByRole("dialog", { name: "While you were away" });
-  await sheet.getByRole("radio", { name: /^7 of 10/ }).click();
-  await app.button("The day before").click();
-  await app.button("The day before").click();
-  await sheet.getByRole("radio", { name: /^3 of 10/ }).click();
+  await sheet.getByRole("group", { name: "January 11" }).locator(app.rating(7)).click();
+  await sheet.getByRole("group", { name: "January 9" }).locator(app.rating(3)).click();
   await expect(sheet.getByText("2 of 3 days rated")).toBeVisible();
-  await app.button("Finish").click();
+  await app.button("Done").click();
 
   await expect(app.heading("Today")).toBeVisible();
   await expect(app.heading("Welcome back")).toBeHidden();
