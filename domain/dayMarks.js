@@ -4,7 +4,7 @@ import { counted } from "./text";
 
 /** "2 of 3 Dailies", or null on a day with none. */
 export const dailiesText = ({ completed, total }) =>
-  total > 0 ? `${completed} of ${counted(total, "Daily", "Dailies")}` : null;
+  total > 0 ? `${completed} of ${total} Dailies` : null;
 
 /** "7 of 10, Good, 2 photos, 1 event: Dentist, 2 of 3 Dailies done". */
 export function spokenMarks({ rating, photoCount, occurrences, dailies }) {

@@ -12,7 +12,7 @@ const sunday = {
   events: [anEvent("Market", "2027-01-10")],
 };
 const SUNDAY =
-  "Sunday, January 10, 8 of 10, Really good, 1 photo, 1 event: Market, 1 of 1 Daily done";
+  "Sunday, January 10, 8 of 10, Really good, 1 photo, 1 event: Market, 1 of 1 Dailies done";
 
 test("every view brings a day's rating, photo, event and Dailies together", async ({
   app,
@@ -23,7 +23,7 @@ test("every view brings a day's rating, photo, event and Dailies together", asyn
 
   await app.tab("Timeline").click();
   await expect(
-    buttonLike(page, /^Sunday, January 10 1 of 1 Daily 8 of 10.*First snow Soup Market/),
+    buttonLike(page, /^Sunday, January 10 1 of 1 Dailies 8 of 10.*First snow Soup Market/),
   ).toBeVisible();
 
   await app.tab("Year").click();
