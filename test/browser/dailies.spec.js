@@ -18,7 +18,7 @@ async function drag(page, locator, { right = 0, down = 0, holdMs = 0 }) {
   await page.mouse.up();
 }
 
-test("Acceptance 5, weekday habit: not due on a Tuesday, and consistency is unchanged", async ({
+test("Acceptance 5, Weekday habit: not due on a Tuesday, and consistency is unchanged", async ({
   app,
   page,
 }) => {

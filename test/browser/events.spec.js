@@ -9,7 +9,7 @@ async function pick(page, row, value) {
   await page.getByRole("dialog").getByRole("button", { name: "Done" }).click();
 }
 
-test("Acceptance 4, recurring birthday: February 29 shows on the 28th in 2025", async ({
+test("Acceptance 4, Recurring birthday: February 29 shows on the 28th in 2025", async ({
   app,
   page,
 }) => {

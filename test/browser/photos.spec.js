@@ -13,7 +13,7 @@ async function attach({ app, page }, files) {
   await (await chooser).setFiles(files);
 }
 
-test("Acceptance 9, photo permission denied: settings are offered, and the note is kept", async ({
+test("Acceptance 9, Photo permission denied: settings are offered, and the note is kept", async ({
   app,
   page,
 }) => {

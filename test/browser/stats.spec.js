@@ -34,7 +34,16 @@ test("Acceptance 6, Stats empty state: the trend appears with the third rating",
   await expect(page.getByText("3 of 14 days rated")).toBeVisible();
 });
 
-test("Acceptance 7, tag breakdown: “work” averages 4.0, and each figure opens its own days", async ({
+test("under All, a journal of a few days is drawn by day", async ({ app, page }) => {
+  await app.start({ now, records: { entries: rated({ 12: 5, 18: 4, 19: 8 }) }, path: "/stats" });
+  await app.tab("All").click();
+  await expect(page.getByText("Since March 2025")).toBeVisible();
+  await expect(trend(page)).toHaveAccessibleName(
+    /by day: 3 days rated, lowest 4.* \(Tue, Mar 18\)/,
+  );
+});
+
+test("Acceptance 7, Tag breakdown: “work” averages 4.0, and each figure opens its own days", async ({
   app,
   page,
 }) => {

@@ -5,7 +5,7 @@ import { expect, test } from "./fixtures";
 const SEVEN = { hex: "#B5D84A", css: "rgb(181, 216, 74)" };
 const walk = aHabit("Walk", { startDate: "2027-01-12" });
 
-test("Acceptance 1, rating a day: the month and Year in Pixels show its colour", async ({
+test("Acceptance 1, Rating a day: the month and Year in Pixels show its colour", async ({
   app,
   page,
 }) => {
@@ -28,7 +28,7 @@ test("Acceptance 1, rating a day: the month and Year in Pixels show its colour",
   await expect(pixels.locator(`path[fill="${SEVEN.hex}"]`)).toBeVisible();
 });
 
-test("Acceptance 2, a check-in creates a draft", async ({ app, page }) => {
+test("Acceptance 2, Check-in creates a draft", async ({ app, page }) => {
   await app.start({ records: { habits: [walk] } });
   await app.checkIn("Walk").click();
 
@@ -39,7 +39,7 @@ test("Acceptance 2, a check-in creates a draft", async ({ app, page }) => {
   ]);
 });
 
-test("Acceptance 12, theme: a dark device gets dark colours and the same moods", async ({
+test("Acceptance 12, Theme: a dark device gets dark colours and the same moods", async ({
   app,
   page,
 }) => {
