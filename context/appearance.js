@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { COLUMN_WIDTH, THEMES, gutterFor, space } from "../design";
 
 export const AppearanceContext = createContext(THEMES.light);
@@ -31,3 +31,10 @@ export function usePageWidths() {
     cardWidth: columnWidth - 2 * (space.base + 1),
   };
 }
+
+// In points at the usual size of text: a long word, and an icon or two beside it.
+const ROOM_FOR_A_ROW = 250;
+
+/** Whether text is so large for this screen that what stands beside it should give way. */
+export const useIsCrowded = () =>
+  usePageWidths().columnWidth < ROOM_FOR_A_ROW * useWindowDimensions().fontScale;

@@ -52,3 +52,5 @@ export function firstFew(names, most = 3) {
 
 /** "Porto · 2 of 3 Dailies", leaving out the parts that are empty. */
 export const dotted = (parts) => parts.filter(Boolean).join(" · ");
+
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);

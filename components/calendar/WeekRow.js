@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { ratingText } from "../../constants/moods";
 import { themedStyles } from "../../context/appearance";
-import { useDateFormats } from "../../context/journal";
+import { useDateFormats, useToday } from "../../context/journal";
 import { TARGET, radius, space } from "../../design";
 import { dailiesText } from "../../domain/dayMarks";
 import { toDay, weekdayOf } from "../../domain/days";
@@ -22,6 +22,8 @@ export function WeekRow({ date, marks, preview, isToday }) {
   const { noteStart = "", photos = [] } = preview ?? {};
   const summary = dotted([rating && ratingText(rating), dailies && dailiesText(dailies)]);
   const isBlank = !summary && !noteStart && occurrences.length === 0;
+  const blankText = date > useToday() ? "Nothing planned" : "Not rated";
+  const caption = marks && isBlank ? blankText : summary;
   const photosWidth = Math.min(photos.length, MOST_PHOTOS) * (TARGET + space.sm) - space.sm;
 
   return (
@@ -35,9 +37,9 @@ export function WeekRow({ date, marks, preview, isToday }) {
       />
       <View style={styles.card}>
         <Touchable {...(isBlank && UNSPOKEN)} onPress={() => openDay(date)} style={styles.words}>
-          {summary ? (
+          {caption ? (
             <Text variant="caption" tone="muted">
-              {summary}
+              {caption}
             </Text>
           ) : null}
           {noteStart ? <Text numberOfLines={1}>{noteStart.split("\n")[0]}</Text> : null}
@@ -55,7 +57,7 @@ export function WeekRow({ date, marks, preview, isToday }) {
   );
 }
 
-// With no words in it there is nothing to say, and the tile opens the same day.
+// The tile already speaks for a blank day, and opens it.
 const UNSPOKEN = { "aria-hidden": true, tabIndex: -1 };
 
 const useStyles = themedStyles(({ colors }) => ({

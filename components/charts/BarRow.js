@@ -1,13 +1,15 @@
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { TARGET, space } from "../../design";
 import { Meter, Text, Touchable } from "../ui";
 
 /** A `title` over its `detail`, a bar filled to `share`, and a `figure`. It is spoken as `label`. */
 export function BarRow({ label, title, detail, share, color, figure, onPress }) {
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const isCrowded = useIsCrowded();
+  const bar = <Meter share={share} color={color} style={!isCrowded && styles.fill} />;
   return (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
-      <View style={hasLargeText ? styles.largeWords : styles.words}>
+    <Touchable label={label} onPress={onPress} style={[styles.row, isCrowded && styles.overBar]}>
+      <View style={isCrowded ? styles.fill : styles.words}>
         <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
@@ -15,18 +17,19 @@ export function BarRow({ label, title, detail, share, color, figure, onPress }) 
           {detail}
         </Text>
       </View>
-      <Meter share={share} color={color} style={styles.bar} />
+      {!isCrowded && bar}
       <Text variant="card" tabular style={styles.figure}>
         {figure}
       </Text>
+      {isCrowded && bar}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row", gap: space.sm, minHeight: TARGET },
-  words: { width: "38%" },
-  largeWords: { width: "58%" },
-  bar: { flex: 1 },
-  figure: { minWidth: 46, textAlign: "right" },
+  words: { width: "37%" },
+  overBar: { flexWrap: "wrap", paddingBottom: space.md },
+  fill: { flex: 1 },
+  figure: { minWidth: 50, textAlign: "right" },
 });

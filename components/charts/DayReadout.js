@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useDateFormats } from "../../context/journal";
 import { space } from "../../design";
 import { toDate } from "../../domain/days";
+import { capitalised } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
 import { RoundButton, Text, TextButton } from "../ui";
 
@@ -15,7 +16,7 @@ export function DayReadout({ day, range, detail, onPoint }) {
       <View aria-live="polite" style={styles.words}>
         <Text variant="strong">{formats.medium(day)}</Text>
         <Text variant="caption" tone="muted">
-          {detail}
+          {capitalised(detail)}
         </Text>
       </View>
       <View style={styles.buttons}>

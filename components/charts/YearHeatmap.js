@@ -10,7 +10,9 @@ import { DayCells } from "./DayCells";
 import { DayReadout } from "./DayReadout";
 
 const FRAME = { left: 1, top: 18, stepX: 14, stepY: 14, rows: 7 };
-const WEEKDAYS = { width: 16, height: FRAME.top + FRAME.rows * FRAME.stepY };
+const HEIGHT = FRAME.top + FRAME.rows * FRAME.stepY;
+const WEEKDAYS_WIDTH = 14;
+const WEEKS_AHEAD = [2, 3, 1, 4];
 
 /**
  * A `year`'s range with a column a week, for a card; it scrolls sideways. `colorOf(day)` gives a
@@ -27,10 +29,12 @@ export function YearHeatmap({ year, label, colorOf, describe }) {
 
   const { from, to } = year;
   const columns = useMemo(() => weekColumnsOf({ from, to }, weekStart), [from, to, weekStart]);
-  const xOf = (someDay) => columns.findIndex((column) => someDay <= column.to) * FRAME.stepX;
+  const columnOf = (someDay) => columns.findIndex((column) => someDay <= column.to);
+  const months = periodsIn("month", year).map((month) => ({ ...month, at: columnOf(month.from) }));
+  const inView = Math.floor((cardWidth - WEEKDAYS_WIDTH) / FRAME.stepX);
   const reveal = (someDay) =>
     scroller.current?.scrollTo({
-      x: Math.max(0, xOf(someDay) + 3 * FRAME.stepX + WEEKDAYS.width - cardWidth),
+      x: firstColumnFor(columnOf(someDay), inView, months) * FRAME.stepX,
       animated: false,
     });
 
@@ -42,7 +46,12 @@ export function YearHeatmap({ year, label, colorOf, describe }) {
   return (
     <>
       <View style={styles.grid}>
-        <Svg aria-hidden {...WEEKDAYS} style={styles.weekdays}>
+        <Svg
+          aria-hidden
+          width={cardWidth - inView * FRAME.stepX}
+          height={HEIGHT}
+          style={styles.weekdays}
+        >
           {weekdaysFrom(weekStart).map((weekday, row) => (
             <AxisLabel key={weekday} x={6} y={FRAME.top + row * FRAME.stepY + 9.5}>
               {formats.weekday(weekday, "narrow")}
@@ -66,8 +75,13 @@ export function YearHeatmap({ year, label, colorOf, describe }) {
             pointedDay={day}
             onPoint={setTouchedDay}
           >
-            {periodsIn("month", year).map((month) => (
-              <AxisLabel key={month.from} x={FRAME.left + xOf(month.from)} y={11} anchor="start">
+            {months.map((month) => (
+              <AxisLabel
+                key={month.from}
+                x={FRAME.left + month.at * FRAME.stepX}
+                y={11}
+                anchor="start"
+              >
                 {formats.monthShort(month.from)}
               </AxisLabel>
             ))}
@@ -77,6 +91,13 @@ export function YearHeatmap({ year, label, colorOf, describe }) {
       <DayReadout day={day} range={year} detail={describe(day)} onPoint={stepTo} />
     </>
   );
+}
+
+/** Where to scroll to show `column` near the end, with no month's name cut by either edge. */
+function firstColumnFor(column, inView, months) {
+  const cutsName = (edge) => months.some(({ at }) => at === edge - 1);
+  const firsts = WEEKS_AHEAD.map((weeks) => Math.max(0, column + 1 + weeks - inView));
+  return firsts.find((first) => !cutsName(first) && !cutsName(first + inView)) ?? firsts[0];
 }
 
 const weekColumnsOf = (year, weekStart) =>

@@ -2,6 +2,7 @@ import FileArchive from "lucide-react-native/icons/file-archive";
 import FileBraces from "lucide-react-native/icons/file-braces";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { space } from "../../design";
 import { useExport } from "../../hooks/useExport";
 import { Button, Card, IconTile, Page, PageHeader, Text } from "../ui";
@@ -33,6 +34,7 @@ const CHOICES = [
 
 export function ExportPage() {
   const { progress, cancel, save } = useExport();
+  const isCrowded = useIsCrowded();
 
   return (
     <Page
@@ -42,7 +44,7 @@ export function ExportPage() {
       {CHOICES.map(({ kind, icon, title, detail, action }, index) => (
         <Card key={kind}>
           <View style={styles.choice}>
-            <IconTile icon={icon} />
+            {!isCrowded && <IconTile icon={icon} />}
             <View style={styles.words}>
               <Text variant="card" role="heading" aria-level={2}>
                 {title}

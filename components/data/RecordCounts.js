@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { space } from "../../design";
 import { RECORD_NOUNS } from "../../domain/formats/preview";
 import { counted, withThousands } from "../../domain/text";
@@ -6,6 +7,7 @@ import { Text } from "../ui";
 
 /** What a journal holds besides its days, which stand above it as the large figure. */
 export function RecordCounts({ counts }) {
+  const minWidth = useIsCrowded() ? "50%" : "33.3%";
   const shown = Object.entries(RECORD_NOUNS).filter(
     ([list]) => list !== "entries" && counts[list] > 0,
   );
@@ -19,7 +21,7 @@ export function RecordCounts({ counts }) {
           accessible
           role="group"
           aria-label={counted(counts[list], noun)}
-          style={styles.count}
+          style={[styles.count, { minWidth }]}
         >
           <Text variant="section">{withThousands(counts[list])}</Text>
           <Text variant="caption" tone="muted">
@@ -33,5 +35,5 @@ export function RecordCounts({ counts }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md },
-  count: { minWidth: "33.3%", paddingRight: space.lg },
+  count: { paddingRight: space.lg },
 });

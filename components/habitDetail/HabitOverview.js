@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { useToday } from "../../context/journal";
 import { space } from "../../design";
 import { percentText } from "../../domain/figures";
@@ -11,6 +12,7 @@ import { Card, Text } from "../ui";
 
 export function HabitOverview({ history }) {
   const { habit } = history;
+  const isCrowded = useIsCrowded();
   const calendar = useCalendarWords();
   const since = calendar.formats.nearby(history.from, useToday(), "short");
   const tally = tallyOf([history]);
@@ -19,7 +21,7 @@ export function HabitOverview({ history }) {
   return (
     <>
       <View style={styles.identity}>
-        <HabitTile habit={habit} size={52} />
+        {!isCrowded && <HabitTile habit={habit} size={52} />}
         <View style={styles.words}>
           <Text variant="title" role="heading" aria-level={1}>
             {habit.name}

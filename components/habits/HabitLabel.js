@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { space } from "../../design";
 import { IconTile, Text } from "../ui";
 import { glyphFor } from "./glyphs";
@@ -10,9 +11,10 @@ export const HabitTile = memo(function HabitTile({ habit, size }) {
 
 /** A habit's tile and name, over a line of `detail`. Children stand at the far end. */
 export function HabitLabel({ habit, detail, lines, children }) {
+  const isCrowded = useIsCrowded();
   return (
     <View style={styles.label}>
-      <HabitTile habit={habit} />
+      {!isCrowded && <HabitTile habit={habit} />}
       <View style={styles.words}>
         <Text variant="card" numberOfLines={lines}>
           {habit.name}

@@ -26,5 +26,5 @@ export function MoodLegend() {
 
 const styles = StyleSheet.create({
   legend: { alignItems: "center", flexDirection: "row", gap: 3, justifyContent: "center" },
-  swatch: { borderRadius: 3, height: 8, width: 16 },
+  swatch: { borderRadius: 3, height: 8, width: 13 },
 });

@@ -1,9 +1,10 @@
 // Drawings of what Dayhue becomes. In a pattern, a digit is a rating, "X" is 10 and "." is blank.
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { accentAt } from "../../constants/accents";
 import { moodOf } from "../../constants/moods";
-import { useAppearance } from "../../context/appearance";
+import { useAppearance, usePageWidths } from "../../context/appearance";
 import { ColoredShapes, roundedRect } from "../charts";
 
 const MONTH = ["567567X", "X977777", "8776789", "8989X9X", "898...."];
@@ -47,27 +48,31 @@ export function YearPicture() {
   return <Tiles pattern={YEAR} width={16} height={22} gap={4} round={5} colorOf={moodColor} />;
 }
 
+/** As wide as the column. Where there is less height than it would like, its rows are lower. */
 function Tiles({ pattern, width, height, gap, rowGap = gap, round, colorOf }) {
   const { colors } = useAppearance();
-  const tile = roundedRect(width, height, round);
-  const tiles = pattern.flatMap((line, row) =>
+  const { columnWidth } = usePageWidths();
+  const [room, setRoom] = useState(0);
+  const across = columnWidth / (pattern[0].length * (width + gap) - gap);
+  const fullHeight = pattern.length * (height + rowGap) - rowGap;
+  const down = Math.min(across, room / fullHeight);
+  const tile = roundedRect(width * across, height * down, round * down);
+  const shapes = pattern.flatMap((line, row) =>
     [...line].map((sign, column) => [
       sign === "." ? colors.well : colorOf(sign, row),
-      tile(column * (width + gap), row * (height + rowGap)),
+      tile(column * (width + gap) * across, row * (height + rowGap) * down),
     ]),
   );
-  const viewBox = `0 0 ${pattern[0].length * (width + gap) - gap} ${pattern.length * (height + rowGap) - rowGap}`;
 
   return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height="100%"
-      viewBox={viewBox}
-      preserveAspectRatio="xMinYMid meet"
-      style={StyleSheet.absoluteFill}
-    >
-      <ColoredShapes shapes={tiles} />
-    </Svg>
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      <Svg aria-hidden width={columnWidth} height={fullHeight * down}>
+        <ColoredShapes shapes={shapes} />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  room: { inset: 0, justifyContent: "center", position: "absolute" },
+});

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { STARTER_HABITS } from "../../constants/starterHabits";
 import { space } from "../../design";
 import { StarterChips } from "../habits";
@@ -23,7 +24,7 @@ export function DailiesStep({ starters, toggleStarter }) {
       picture={<StripsPicture />}
       eyebrow="Dailies"
       title={"Keep the small\nthings going."}
-      message="Pick a habit or two to start with. You can change them, or add your own, at any time."
+      message="Pick a habit or two to start with. You can add your own at any time."
     >
       <Chips role="group" aria-label="Starter habits">
         <StarterChips starters={STARTER_HABITS} chosen={starters} onPress={toggleStarter} />
@@ -49,6 +50,7 @@ export function CalendarStep({ reminderTime, setReminderTime }) {
 }
 
 function Step({ picture, eyebrow, title, message, children }) {
+  const isCrowded = useIsCrowded();
   return (
     <View style={styles.step}>
       <View style={styles.picture}>{picture}</View>
@@ -56,7 +58,7 @@ function Step({ picture, eyebrow, title, message, children }) {
         {eyebrow}
       </Text>
       <Text variant="display" role="heading" aria-level={1}>
-        {title}
+        {isCrowded ? title.replace("\n", " ") : title}
       </Text>
       <Text tone="second" style={styles.message}>
         {message}

@@ -44,7 +44,7 @@ function SourceTile({ icon, title, side, ...rest }) {
       {...rest}
     >
       <Icon glyph={icon} tone="second" />
-      <Text variant="caption" tone="second">
+      <Text variant="caption" tone="second" maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
     </Touchable>
@@ -77,7 +77,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     gap: 2,
     justifyContent: "center",
-    padding: space.sm,
+    padding: 2,
   },
   progress: { alignItems: "center", flexDirection: "row", marginTop: space.xs },
   count: { flex: 1 },

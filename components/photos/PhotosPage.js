@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import Images from "lucide-react-native/icons/images";
-import Plus from "lucide-react-native/icons/plus";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePageWidths } from "../../context/appearance";
@@ -34,7 +33,7 @@ export function PhotosPage() {
           title="No photos yet"
           message="The photos that you add to your days gather here, newest first."
         >
-          <Button icon={Plus} title="Add one to today" onPress={() => openEditor(today)} />
+          <Button title="Open today’s entry" onPress={() => openEditor(today)} />
         </EmptyNotice>
       )}
     </Page>

@@ -1,6 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { space } from "../../design";
 import { asksNothing } from "../../domain/search/filters";
 import { counted } from "../../domain/text";
@@ -46,6 +47,7 @@ export function FilterBar({ filters, choices, results, onChange }) {
 
 // They share one line, which scrolls when large text needs more.
 const Openers = memo(function Openers({ onOpen }) {
+  const isCrowded = useIsCrowded();
   return (
     <ChipLine>
       {Object.keys(SHEETS).map((title) => (
@@ -54,7 +56,7 @@ const Openers = memo(function Openers({ onOpen }) {
           title={title}
           endIcon={ChevronDown}
           onPress={() => onOpen(title)}
-          style={styles.opener}
+          style={!isCrowded && styles.opener}
         />
       ))}
     </ChipLine>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { useDateFormats } from "../../context/journal";
 import { space } from "../../design";
 import { averageText } from "../../domain/figures";
@@ -7,18 +8,19 @@ import { Text, Touchable } from "../ui";
 import { openDaysIn } from "./openDaysIn";
 
 export function PeriodAverage({ period }) {
+  const isCrowded = useIsCrowded();
   const average = averageText(period.mood.average);
   const basis = basisText(period, useDateFormats());
   return (
     <Touchable
       label={`Average mood ${average}, ${basis}`}
       onPress={() => openDaysIn(period.range, { rated: 1 })}
-      style={styles.figure}
+      style={!isCrowded && styles.sideBySide}
     >
       <Text variant="hero" tabular>
         {average}
       </Text>
-      <View style={styles.words}>
+      <View style={!isCrowded && styles.words}>
         <Text variant="section">Average mood</Text>
         <Text variant="label" tone="second">
           {basis}
@@ -29,6 +31,11 @@ export function PeriodAverage({ period }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { alignItems: "center", columnGap: space.base, flexDirection: "row", flexWrap: "wrap" },
+  sideBySide: {
+    alignItems: "center",
+    columnGap: space.base,
+    flexDirection: "row",
+    flexWrap: "wrap",
+  },
   words: { flexBasis: 140, flexGrow: 1 },
 });

@@ -63,7 +63,7 @@ function NothingYet() {
       title="Your days will gather here"
       message="Ratings, notes, photos and events, with the newest first."
     >
-      <Button title="Rate today" onPress={() => router.navigate("/")} />
+      <Button title="Rate a day" onPress={() => router.navigate("/")} />
     </EmptyNotice>
   );
 }

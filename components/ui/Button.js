@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/appearance";
-import { TARGET, radius, space } from "../../design";
+import { TARGET, faded, radius, space } from "../../design";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -11,15 +11,18 @@ const TONES = {
   quiet: "second",
   danger: "onMain",
   quietDanger: "danger",
+  waiting: "text",
 };
 
 /** `kind` is a key of TONES. `shape` is "pill" in a page's header, and "tall" at its foot. */
 export function Button({ title, icon, kind = "main", shape, style, ...rest }) {
   const styles = useStyles();
+  // Faded, a strong ground turns muddy and swallows its words.
+  const look = rest.disabled && TONES[kind] === "onMain" ? "waiting" : kind;
   return (
-    <Touchable style={[styles.button, styles[kind], styles[shape], style]} {...rest}>
-      {icon && <Icon glyph={icon} size={18} tone={TONES[kind]} />}
-      <Text variant="strong" tone={TONES[kind]} centered style={styles.title}>
+    <Touchable style={[styles.button, styles[look], styles[shape], style]} {...rest}>
+      {icon && <Icon glyph={icon} size={18} tone={TONES[look]} />}
+      <Text variant="strong" tone={TONES[look]} centered style={styles.title}>
         {title}
       </Text>
     </Touchable>
@@ -52,6 +55,7 @@ const useStyles = themedStyles(({ colors }) => ({
   main: { backgroundColor: colors.main },
   second: { backgroundColor: colors.well },
   danger: { backgroundColor: colors.danger },
+  waiting: { backgroundColor: faded(colors.text, 0.2) },
   pill: { borderRadius: radius.pill, paddingHorizontal: space.lg },
   tall: { minHeight: 52 },
   pair: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },

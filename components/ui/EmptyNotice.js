@@ -22,5 +22,5 @@ export function EmptyNotice({ icon, title, message, children }) {
 
 const styles = StyleSheet.create({
   notice: { alignItems: "center", paddingHorizontal: space.lg, paddingVertical: space.xl },
-  message: { marginTop: -space.sm, maxWidth: 360 },
+  message: { marginBottom: space.xs, marginTop: -space.sm, maxWidth: 360 },
 });

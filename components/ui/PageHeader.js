@@ -1,15 +1,13 @@
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { TARGET, space } from "../../design";
 import { BackButton } from "./BackButton";
 import { Text } from "./Text";
 
-// From this size of text, a title between buttons would break mid-word. It goes under them.
-const CROWDING_SCALE = 1.5;
-
 /** A tab's big title, or with `back` a pushed screen's smaller one. Children are its buttons. */
 export function PageHeader({ title, subtitle, back, onBack, children }) {
-  const { fontScale } = useWindowDimensions();
-  const isCrowded = Boolean(back && children) && fontScale >= CROWDING_SCALE;
+  // In large text, a title between buttons would break mid-word.
+  const goesUnder = useIsCrowded() && Boolean(back && children);
   const titles = (
     <View>
       {title ? (
@@ -17,8 +15,8 @@ export function PageHeader({ title, subtitle, back, onBack, children }) {
           {title}
         </Text>
       ) : null}
-      {subtitle ? (
-        <Text variant={back ? "caption" : "label"} tone={back ? "muted" : "second"}>
+      {subtitle && back ? (
+        <Text variant="caption" tone="muted">
           {subtitle}
         </Text>
       ) : null}
@@ -29,10 +27,15 @@ export function PageHeader({ title, subtitle, back, onBack, children }) {
     <View>
       <View style={styles.header}>
         {back && <BackButton onPress={onBack} style={styles.back} />}
-        <View style={styles.titles}>{!isCrowded && titles}</View>
+        <View style={styles.titles}>{!goesUnder && titles}</View>
         {children}
       </View>
-      {isCrowded && titles}
+      {goesUnder && <View style={styles.under}>{titles}</View>}
+      {subtitle && !back ? (
+        <Text variant="label" tone="second" style={styles.tabSubtitle}>
+          {subtitle}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -41,4 +44,7 @@ const styles = StyleSheet.create({
   header: { alignItems: "center", flexDirection: "row", gap: space.sm, minHeight: TARGET },
   back: { marginRight: space.xs },
   titles: { flex: 1 },
+  under: { marginTop: space.sm },
+  // It hangs below the line, so that titles and buttons hold still from tab to tab.
+  tabSubtitle: { marginTop: -space.xs, pointerEvents: "none" },
 });

@@ -6,13 +6,16 @@ import { RoundButton } from "./RoundButton";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// Any larger, and "Wednesday" breaks between the arrows of a small phone.
+const LARGEST_SCALE = 1.6;
+
 /**
  * A period between two arrows, spoken as "Previous day" and "Next day" for the `unit` "day".
  * `onStep` gets -1 or 1. With `onTitlePress` the title is a button.
  */
 export function Pager({ title, unit, onStep, hasPrevious = true, hasNext = true, onTitlePress }) {
   const words = (
-    <Text variant="section" centered aria-live="polite">
+    <Text variant="section" centered maxFontSizeMultiplier={LARGEST_SCALE} aria-live="polite">
       {title}
     </Text>
   );

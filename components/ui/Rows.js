@@ -72,7 +72,9 @@ export function Row({ icon, lead, title, detail, detailLines, value, end, danger
         ) : null}
       </View>
       {end === undefined && rest.onPress ? (
-        <Icon glyph={ChevronRight} size={18} tone="muted" />
+        <View style={value !== undefined && Boolean(detail) && styles.besideValue}>
+          <Icon glyph={ChevronRight} size={18} tone="muted" />
+        </View>
       ) : (
         end
       )}
@@ -125,6 +127,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   rowTitle: { flexShrink: 1, fontFamily: font.medium },
   value: { flexShrink: 1 },
+  besideValue: { alignSelf: "flex-start", marginTop: 2 },
   track: {
     backgroundColor: colors.well,
     borderColor: colors.edge,

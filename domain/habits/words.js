@@ -1,12 +1,11 @@
 import { isWithin, weekdaysFrom, weekOf } from "../periods";
-import { counted, dotted, withThousands } from "../text";
+import { capitalised, counted, dotted, withThousands } from "../text";
 import { isListedOn, standingOn, weekProgressOn } from "./day";
 import { planOn } from "./plans";
 import { streakOf } from "./streak";
 
 const TIMES = { 1: "once", 2: "twice" };
 const times = (count) => TIMES[count] ?? `${count} times`;
-const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 export const LOOK_WORDS = {
   done: "Done",
