@@ -1,28 +1,34 @@
-// Files as blobs in IndexedDB, under their URIs.
+// Files as blobs or bytes in IndexedDB, under their URIs.
 import { createStore, del, delMany, get, keys, setMany } from "idb-keyval";
 import { controls } from "../controls";
 
 const SCHEME = "standin:";
-// Making or reading a blob is a trip to another process, however few its bytes, so open files are
-// buffered as a phone's are.
+// Making or reading a blob is a trip to another process, however few its bytes, so bytes are
+// stored as they come, and open files are buffered.
 const BUFFER_BYTES = 2_000_000;
 const disk = createStore("dev.files", "files");
 
 export const isStandInUri = (uri) => Boolean(uri?.startsWith(SCHEME));
 
-export async function readBlob(uri) {
-  const blob = await get(uri, disk);
-  if (!blob) throw new Error(`There is no file at ${uri}.`);
-  return blob;
+async function contentAt(uri) {
+  const content = await get(uri, disk);
+  if (!content) throw new Error(`There is no file at ${uri}.`);
+  return content;
 }
 
-/** Takes `[uri, blob]` pairs. */
+export async function readBlob(uri) {
+  const content = await contentAt(uri);
+  return content instanceof Blob ? content : new Blob([content]);
+}
+
+/** Takes `[uri, blob]` or `[uri, bytes]` pairs. */
 export async function writeBlobs(pairs) {
   if (controls.getState().disk === "full") throw new Error("The disk is full.");
   await setMany(pairs, disk);
 }
 
-const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+const bytesOf = async (content) =>
+  content instanceof Blob ? new Uint8Array(await content.arrayBuffer()) : content;
 const asFolder = (uri) => uri.replace(/\/?$/, "/");
 const urisUnder = async (uri) => (await keys(disk)).filter((key) => key.startsWith(asFolder(uri)));
 const isFile = async (uri) => (await get(uri, disk)) !== undefined;
@@ -62,8 +68,8 @@ export const files = {
   documentUri: (path) => `${SCHEME}/documents/${path}`,
   cacheUri: (path) => `${SCHEME}/cache/${path}`,
   exists: async (uri) => (await isFile(uri)) || (await urisUnder(uri)).length > 0,
-  read: async (uri) => bytesOf(await readBlob(uri)),
-  write: (uri, bytes) => writeBlobs([[uri, new Blob([bytes])]]),
+  read: async (uri) => bytesOf(await contentAt(uri)),
+  write: (uri, bytes) => writeBlobs([[uri, bytes]]),
   openReader,
   openWriter,
   async move(fromUri, toUri) {
