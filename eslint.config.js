@@ -39,6 +39,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      "import/named": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones }],
       "no-restricted-properties": ["error", ...missingOnHermes],

@@ -1,6 +1,6 @@
 import { requireDate } from "../domain/entries/entry";
 import { rangeOfDate } from "../domain/periods";
-import { LARGEST_PICTURE_MB, MOST_PHOTOS_A_DAY } from "../domain/photos/picture";
+import { LARGEST_PICTURE_MB, MOST_PHOTOS_A_DAY, firstBackupState } from "../domain/photos/picture";
 import { Refusal } from "../domain/refusal";
 import { ensureEntry, readEntry, writeEntryFields } from "../storage/entries";
 import { deletePhoto, putPhotos, readPhotos } from "../storage/photos";
@@ -45,7 +45,7 @@ async function addPhoto(journal, date, { uri, takenAt }) {
       if ((await readEntry(tx, date)).id === null) {
         throw new Refusal("The entry was deleted, so no more photos were added.");
       }
-      const backupState = settings.getState().photoBackup ? "pending" : "none";
+      const backupState = firstBackupState(settings.getState());
       const fields = { entryDate: date, takenAt, contentHash, backupState, missing: false };
       await writeEntryFields(tx, date, {});
       await putPhotos(tx, [{ ...file, ...fields, createdAt: tx.now }]);

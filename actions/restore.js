@@ -1,3 +1,4 @@
+import { exportedSettingsOf } from "../domain/formats/exportSchema";
 import { ratedBy, withMoodRating } from "../domain/formats/importing/moods";
 import { mergeJournals } from "../domain/formats/merge";
 import { contentsOf, outcomeOf } from "../domain/formats/preview";
@@ -52,7 +53,7 @@ async function previewOf(journal, records, leftOut, report) {
 /** Merges an offer into the journal in one transaction, and gives the outcome. */
 export async function acceptOffer(journal, offer, report = unwatched) {
   const { database, settings } = journal;
-  const { theme, weekStart, reminderTime } = settings.getState();
+  const ownSettings = exportedSettingsOf(settings.getState());
   const counts = await database.read(recordCountsQuery.read);
   const isEmpty = Object.values(counts).every((count) => count === 0);
 
@@ -60,7 +61,7 @@ export async function acceptOffer(journal, offer, report = unwatched) {
   // empty, and a restore that was killed in between would never bring them.
   if (isEmpty) await settings.update(offer.records.settings);
   const outcome = await storeOffer(journal, offer, report).catch(async (error) => {
-    if (isEmpty) await settings.update({ theme, weekStart, reminderTime });
+    if (isEmpty) await settings.update(ownSettings);
     throw error;
   });
   // The journal is in by now. If this fails, onboarding only shows once more.

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { CACHE_FOLDERS } from "../constants/cacheFolders";
 import { photoPathOf } from "../domain/photos/paths";
+import { firstBackupState, isJpeg } from "../domain/photos/picture";
 import { Refusal } from "../domain/refusal";
 import { storePhotoFile } from "./photoFiles";
 
@@ -8,8 +9,6 @@ const damaged = ({ entryDate }) => ({
   what: `Photo of ${entryDate}`,
   why: "its picture is damaged.",
 });
-
-const isJpeg = (bytes) => bytes[0] === 0xff && bytes[1] === 0xd8;
 
 /**
  * Looks at each photo's picture in a file. Gives the `photos`, of which those with no sound picture
@@ -53,11 +52,11 @@ async function uuidFor(crypto, { id, entryDate }) {
 }
 
 /** A merge's photos as this phone stores them. A copy in another phone's backup is none of its own. */
-export const asOwnPhotos = (photos, { photoBackup }) =>
+export const asOwnPhotos = (photos, settings) =>
   photos.map((photo) => ({
     ...photo,
     remoteKey: null,
-    backupState: photoBackup && !photo.missing ? "pending" : "none",
+    backupState: photo.missing ? "none" : firstBackupState(settings),
   }));
 
 /** Puts the pictures that a merge needs into the photo folder, and can take them out again. */

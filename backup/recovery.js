@@ -2,6 +2,7 @@ import { imageDimensionsFromData } from "image-dimensions";
 import { SECRET_NAMES } from "../constants/secretNames";
 import { copyIdOf } from "../domain/backup/ids";
 import { toDay } from "../domain/days";
+import { firstBackupState } from "../domain/photos/picture";
 import { photoSchema } from "../domain/photos/schema";
 import { ensureEntry } from "../storage/entries";
 import { forgetRecovery, markCopies, readWaitingCopies } from "../storage/photoRecovery";
@@ -83,7 +84,7 @@ async function storeArrivals({ ports: { files }, settings }, tx, arrivals) {
       height,
       missing: false,
       remoteKey: null,
-      backupState: settings.getState().photoBackup ? "pending" : "none",
+      backupState: firstBackupState(settings.getState()),
     });
     // Written inside the transaction, so that it cannot land after everything was deleted.
     await files.write(files.documentUri(photo.localUri), bytes);

@@ -3,8 +3,9 @@
 import dayjs from "dayjs";
 import { parseArgs } from "node:util";
 import { isDate } from "../domain/days";
-import { exportOf } from "../domain/formats/writers/json";
 import { readJournalFile } from "../domain/formats/readJournalFile";
+import { writeJson } from "../domain/formats/writers/json";
+import { unwatched } from "../domain/progress";
 import { Refusal } from "../domain/refusal";
 import { openReader } from "./openReader";
 import { summaryOf } from "./summary";
@@ -19,10 +20,16 @@ async function inspect(path, { today, export: asExport }) {
   const file = await openReader(path);
   try {
     const reading = await readJournalFile(file, { today, timeZone: "UTC" });
-    return asExport ? exportOf(reading.records, new Date()) : summaryOf(reading, today);
+    return asExport ? await exportOf(reading.records) : summaryOf(reading, today);
   } finally {
     await file.close();
   }
+}
+
+async function exportOf(records) {
+  const pieces = [];
+  await writeJson(records, { now: new Date(), report: unwatched }, (text) => pieces.push(text));
+  return JSON.parse(pieces.join(""));
 }
 
 /** Node's errors about a path or an option have a code. Any other that is no refusal is a bug. */

@@ -1,5 +1,6 @@
 // The places that several screens lead to. On a double tap, `navigate` opens one and `push` two.
 import { router } from "expo-router";
+import { toDate } from "../domain/days";
 
 export const openDay = (date) => router.navigate(`/day/${date}`);
 
@@ -9,6 +10,10 @@ export const openEditor = (date, params) =>
 
 /** Lists the days behind a figure. Takes Search's filters. */
 export const openDays = (filters) => router.navigate({ pathname: "/search", params: filters });
+
+/** Lists those days of the range that pass Search's `filters`. */
+export const openDaysIn = ({ from, to }, filters) =>
+  openDays({ ...filters, from: toDate(from), to: toDate(to) });
 
 export const openHabit = (id) => router.navigate(`/habit/${id}`);
 

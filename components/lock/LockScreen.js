@@ -5,7 +5,6 @@ import { useLock } from "../../context/lock";
 import { useBackButton } from "../../hooks/useBackButton";
 import { usePerform } from "../../hooks/usePerform";
 import { useSecondsBlocked } from "../../hooks/useSecondsBlocked";
-import { habitsQuery } from "../../storage/habits";
 import { Button, Page } from "../ui";
 import { BiometricsKey } from "./Keypad";
 import { PinPad } from "./PinPad";
@@ -26,9 +25,6 @@ export function LockScreen() {
     hasPrompted.current = true;
     perform(unlockWithBiometrics);
   }, [isAway, hasPin, perform]);
-
-  // Today's longest read is done while the PIN is being typed.
-  useEffect(() => journal.queries.watch(habitsQuery).subscribe(() => {}), [journal]);
 
   const showPad = () => setHasForgotten(false);
   useBackButton(hasForgotten ? showPad : journal.ports.backButton.leaveApp);

@@ -1,8 +1,9 @@
-import { useEffect, useRef } from "react";
-import { Keyboard, StyleSheet, TextInput, View } from "react-native";
+import { useRef } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { radius, space } from "../../design";
 import { PIN_LENGTH } from "../../domain/lock";
+import { useKeyboardRise } from "../../hooks/useKeyboardRise";
 
 /**
  * A dot for each digit, over an unseen text box. The box lets a real keyboard type the PIN. With
@@ -12,11 +13,7 @@ export function PinDots({ digits, filled, isRefused, holdsKeyboard, onChange }) 
   const styles = useStyles();
   const box = useRef(null);
 
-  useEffect(() => {
-    if (!holdsKeyboard) return;
-    const subscription = Keyboard.addListener("keyboardDidShow", () => box.current.focus());
-    return () => subscription.remove();
-  }, [holdsKeyboard]);
+  useKeyboardRise(() => holdsKeyboard && box.current.focus());
 
   return (
     <View>

@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import Expand from "lucide-react-native/icons/maximize-2";
 import { memo, useEffect, useRef } from "react";
-import { Keyboard } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { themedStyles, useAppearance } from "../../context/appearance";
 import { space } from "../../design";
 import { promptWithId } from "../../domain/notes/prompts";
+import { useKeyboardRise } from "../../hooks/useKeyboardRise";
 import { useNoteTools } from "../../hooks/useNoteTools";
 import { PromptButton } from "../prompts";
 import { Card, RoundButton } from "../ui";
@@ -31,12 +31,7 @@ export const NoteCard = memo(function NoteCard({ date, scrollRef }) {
     if (prompt) insertPrompt(prompt).then(() => navigation.setParams({ promptId: undefined }));
   }, [prompt, insertPrompt, navigation]);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () => {
-      if (hasCaret.current) scrollRef.current?.scrollTo({ y: top.current });
-    });
-    return () => subscription.remove();
-  }, [scrollRef]);
+  useKeyboardRise(() => hasCaret.current && scrollRef.current?.scrollTo({ y: top.current }));
 
   return (
     <Card style={styles.card} onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useToday } from "../../context/journal";
+import { usesText } from "../../domain/entries/words";
 import { placesMatching } from "../../domain/places/place";
 import { counted } from "../../domain/text";
 import { openEditor } from "../../hooks/navigation";
@@ -13,7 +14,7 @@ const rowOf = (place) => (
   <PlaceRow
     key={place.id}
     place={place}
-    detail={place.days === 0 ? "Not on any day" : counted(place.days, "day")}
+    detail={usesText(place.days)}
     onPress={() => router.navigate(`/place/${place.id}`)}
   />
 );

@@ -5,11 +5,10 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Info from "lucide-react-native/icons/info";
 import Layers from "lucide-react-native/icons/layers";
-import { RECORD_NOUNS } from "../../domain/formats/preview";
-import { counted, firstFew } from "../../domain/text";
+import { RECORD_NOUNS, reasonsText } from "../../domain/formats/preview";
+import { counted } from "../../domain/text";
 import { Fact, Rows } from "../ui";
 
-const MOST_REASONS = 8;
 const UNBREAKABLE_SPACE = "\u00a0";
 
 /** What a restore does, in words that are as true before it as after. */
@@ -48,7 +47,7 @@ export function OutcomeRows({ title, outcome, remarks = [], isAllNew }) {
       )}
       {leftOut.length > 0 && (
         <Fact icon={CircleAlert} title={`${counted(leftOut.length, "thing")} left out`}>
-          {leftOutText(leftOut)}
+          {reasonsText(leftOut)}
         </Fact>
       )}
       {remarks.map((remark) => (
@@ -58,15 +57,4 @@ export function OutcomeRows({ title, outcome, remarks = [], isAllNew }) {
       ))}
     </Rows>
   );
-}
-
-/** A line for each reason. */
-function leftOutText(leftOut) {
-  const reasons = [...new Set(leftOut.map(({ why }) => why))];
-  const lines = reasons.slice(0, MOST_REASONS).map((reason) => {
-    const things = leftOut.filter(({ why }) => why === reason).map(({ what }) => what);
-    return `${firstFew(things)}: ${reason}`;
-  });
-  const rest = reasons.length - lines.length;
-  return [...lines, ...(rest > 0 ? [`And ${counted(rest, "other reason")}.`] : [])].join("\n\n");
 }

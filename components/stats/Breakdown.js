@@ -2,11 +2,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
 import { breakdownOf } from "../../domain/stats/breakdown";
+import { openDaysIn } from "../../hooks/navigation";
 import { useSubjects } from "../../hooks/useSubjects";
 import { MoodBarRow } from "../mood";
 import { Card, Heading, Segments, Text } from "../ui";
 import { ChoiceButton } from "./ChoiceButton";
-import { openDaysIn } from "./openDaysIn";
 import { PeriodCounts } from "./PeriodCounts";
 import { ShortList } from "./ShortList";
 

@@ -1,9 +1,9 @@
 import { MOODS } from "../../constants/moods";
 import { ratingCountsOf } from "../../domain/stats/mood";
 import { counted } from "../../domain/text";
+import { openDaysIn } from "../../hooks/navigation";
 import { ColumnChart } from "../charts";
 import { Card, Heading } from "../ui";
-import { openDaysIn } from "./openDaysIn";
 
 export function DistributionCard({ period: { range, moodDays } }) {
   const counts = ratingCountsOf(moodDays.ratings);

@@ -4,8 +4,8 @@ import { useDateFormats } from "../../context/journal";
 import { space } from "../../design";
 import { averageText } from "../../domain/figures";
 import { basisText } from "../../domain/stats/words";
+import { openDaysIn } from "../../hooks/navigation";
 import { Text, Touchable } from "../ui";
-import { openDaysIn } from "./openDaysIn";
 
 export function PeriodAverage({ period }) {
   const isCrowded = useIsCrowded();

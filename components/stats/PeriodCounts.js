@@ -6,12 +6,11 @@ import { toDate, toDay } from "../../domain/days";
 import { startsIn } from "../../domain/events/occurrences";
 import { totalOf } from "../../domain/lists";
 import { counted } from "../../domain/text";
-import { openDay } from "../../hooks/navigation";
+import { openDay, openDaysIn } from "../../hooks/navigation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { eventsQuery } from "../../storage/events";
 import { photoCountsQuery } from "../../storage/photos";
 import { Card, Row, Sheet, Text, TextButton } from "../ui";
-import { openDaysIn } from "./openDaysIn";
 import { ShortList } from "./ShortList";
 
 /** "9 photos · 5 events". Each count leads to what it counts. */

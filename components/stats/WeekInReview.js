@@ -12,11 +12,10 @@ import { tallyText } from "../../domain/habits/words";
 import { highestDayOf } from "../../domain/stats/mood";
 import { usedTagSubjects } from "../../domain/stats/subjects";
 import { counted } from "../../domain/text";
-import { openDay } from "../../hooks/navigation";
+import { openDay, openDaysIn } from "../../hooks/navigation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { tagsQuery } from "../../storage/tags";
 import { Chip, Chips, Heading, Row, Rows } from "../ui";
-import { openDaysIn } from "./openDaysIn";
 import { useDueDays } from "./useDueDays";
 
 const MOST_TAGS = 6;

@@ -12,6 +12,7 @@ import { progressText, tallyText } from "../../domain/habits/words";
 import { totalOf } from "../../domain/lists";
 import { overallMood } from "../../domain/stats/mood";
 import { counted } from "../../domain/text";
+import { openDaysIn } from "../../hooks/navigation";
 import { useHabitHistories } from "../../hooks/useHabitHistories";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { ratingsQuery } from "../../storage/entries";
@@ -19,7 +20,6 @@ import { moodDaysQuery, writtenDaysQuery } from "../../storage/moodDays";
 import { photoCountsQuery } from "../../storage/photos";
 import { useHabitCells } from "../habits";
 import { MetricYear } from "./MetricYear";
-import { openDaysIn } from "./openDaysIn";
 import { useDueDays } from "./useDueDays";
 
 const PHOTOS_FOR_FULL_COLOR = 4;

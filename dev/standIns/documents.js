@@ -1,3 +1,4 @@
+import { CACHE_FOLDERS } from "../../constants/cacheFolders";
 import { chooseFiles } from "./fileChooser";
 import { files, readBlob, writeBlobs } from "./files";
 
@@ -8,7 +9,7 @@ export const documentPicker = {
   async pick() {
     const [file] = await chooseFiles();
     if (!file) return null;
-    const uri = files.cacheUri(`DocumentPicker/${crypto.randomUUID()}`);
+    const uri = files.cacheUri(`${CACHE_FOLDERS.pickedFiles}/${crypto.randomUUID()}`);
     await writeBlobs([[uri, file]]);
     return { uri, name: file.name };
   },

@@ -1,4 +1,5 @@
 import { PhotoStoreError, definePhotoStore } from "../../backup/photoStore";
+import { isJpeg } from "../../domain/photos/picture";
 
 const PAGE_SIZE = 500;
 const SLOW_CALL = 3000;
@@ -19,8 +20,7 @@ export function createMemoryPhotoStore(modeNow = () => "ok") {
     async upload(request) {
       const { installId, photoId, entryDate = null, bytes } = request;
       const install = await reach(request);
-      const isJpeg = bytes[0] === 0xff && bytes[1] === 0xd8;
-      if (modeNow() === "refuse" || !isJpeg) throw new PhotoStoreError("refused");
+      if (modeNow() === "refuse" || !isJpeg(bytes)) throw new PhotoStoreError("refused");
       installs.set(installId, install);
       install.copies.set(photoId, { entryDate, bytes });
       return { remoteKey: `${installId}/${photoId}` };

@@ -12,3 +12,6 @@ export function whatErasingTakes({ rating, photoCount, tagIds, locationId, bookm
   ].filter(Boolean);
   return `Its ${parts.join(", ").replace(/, (?=[^,]*$)/, " and ")} will be gone for good.`;
 }
+
+/** How much a tag or a place is used. */
+export const usesText = (days) => (days === 0 ? "Not on any day" : counted(days, "day"));

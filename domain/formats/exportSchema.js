@@ -23,6 +23,13 @@ export const RECORD_NAMES = {
   photos: "Photo",
 };
 
+/** Of the settings, only those that are a matter of taste leave the phone. */
+export const exportedSettingsOf = ({ theme, weekStart, reminderTime }) => ({
+  theme,
+  weekStart,
+  reminderTime,
+});
+
 export const exportSchema = z.object({
   format: z.literal(EXPORT_FORMAT),
   version: z.literal(EXPORT_VERSION),

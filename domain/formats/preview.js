@@ -1,6 +1,9 @@
-// The figures that are shown before and after a restore.
+// What is shown before and after a restore.
 import { ratingCountsOf } from "../stats/mood";
+import { counted, firstFew } from "../text";
 import { dateOf } from "./keys";
+
+const MOST_REASONS = 8;
 
 /** What each list is counted in, the weightiest first. */
 export const RECORD_NOUNS = {
@@ -37,4 +40,15 @@ export function outcomeOf({ changes, added, clashes }, leftOut) {
     leftOut,
     hasChanges: Object.values(changes).some((list) => list.length > 0),
   };
+}
+
+/** What is left out, with a line for each reason. */
+export function reasonsText(leftOut) {
+  const reasons = [...new Set(leftOut.map(({ why }) => why))];
+  const lines = reasons.slice(0, MOST_REASONS).map((reason) => {
+    const things = leftOut.filter(({ why }) => why === reason).map(({ what }) => what);
+    return `${firstFew(things)}: ${reason}`;
+  });
+  const rest = reasons.length - lines.length;
+  return [...lines, ...(rest > 0 ? [`And ${counted(rest, "other reason")}.`] : [])].join("\n\n");
 }

@@ -14,6 +14,11 @@ export function storedSizeOf({ width, height }) {
   return { width: scaled(width), height: scaled(height) };
 }
 
+export const isJpeg = (bytes) => bytes[0] === 0xff && bytes[1] === 0xd8;
+
+/** The backup state that a picture starts its life as a photo in. */
+export const firstBackupState = ({ photoBackup }) => (photoBackup ? "pending" : "none");
+
 const EXIF_TIME = /^(\d{4}:\d\d:\d\d) ((?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)/;
 
 /** "2025:03:03 14:05:00" is what the camera's clock showed, so the result names no time zone. */

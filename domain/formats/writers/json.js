@@ -1,24 +1,17 @@
 import { eachSlice } from "../../progress";
-import { EXPORT_FORMAT, EXPORT_VERSION, RECORD_NAMES } from "../exportSchema";
-
-const listsOf = (records) =>
-  Object.fromEntries(Object.keys(RECORD_NAMES).map((list) => [list, records[list]]));
-
-/** Of the settings, only those that are a matter of taste leave the phone. */
-const headOf = ({ settings: { theme, weekStart, reminderTime } }, now) => ({
-  format: EXPORT_FORMAT,
-  version: EXPORT_VERSION,
-  exportedAt: now.toISOString(),
-  settings: { theme, weekStart, reminderTime },
-});
-
-export const exportOf = (records, now) => ({ ...headOf(records, now), ...listsOf(records) });
+import { EXPORT_FORMAT, EXPORT_VERSION, RECORD_NAMES, exportedSettingsOf } from "../exportSchema";
 
 /** Gives `write` the export's text piece by piece, a record to a line. */
 export async function writeJson(records, { now, report }, write) {
-  const lists = listsOf(records);
+  const lists = Object.fromEntries(Object.keys(RECORD_NAMES).map((list) => [list, records[list]]));
   const emptyLists = Object.entries(lists).filter(([, list]) => list.length === 0);
-  const head = { ...headOf(records, now), ...Object.fromEntries(emptyLists) };
+  const head = {
+    format: EXPORT_FORMAT,
+    version: EXPORT_VERSION,
+    exportedAt: now.toISOString(),
+    settings: exportedSettingsOf(records.settings),
+    ...Object.fromEntries(emptyLists),
+  };
 
   await write(JSON.stringify(head).slice(0, -1));
   await eachSlice(lists, "Writing the journal", report, (slice, list, start) => {

@@ -1,12 +1,10 @@
-import { useState } from "react";
-import { endRecovery, removeOldCopies, startRecovery } from "../actions/photoRecovery";
-import { useJournal, useSetting } from "../context/journal";
+import { endRecovery, removeOldCopies } from "../actions/photoRecovery";
+import { useSetting } from "../context/journal";
 import { confirm } from "../context/overlays";
 import { announce } from "../context/toasts";
 import { useClose } from "./useClose";
-import { useLeaveGuard } from "./useLeaveGuard";
 import { useOneAtATime } from "./useOneAtATime";
-import { failureText, usePerform } from "./usePerform";
+import { usePerform } from "./usePerform";
 
 const STOP = {
   title: "Stop getting photos back?",
@@ -21,32 +19,6 @@ const REMOVE_OLD = {
   action: "Remove copies",
   danger: true,
 };
-
-export function useRecoveryForm() {
-  const journal = useJournal();
-  const alone = useOneAtATime();
-  const [{ code, error, isChecking }, setForm] = useState({ code: "" });
-  useLeaveGuard(code.trim() !== "");
-
-  async function submit() {
-    setForm({ code, isChecking: true });
-    // On success the form gives way to the progress.
-    await startRecovery(journal, code).catch((cause) =>
-      setForm({ code, error: failureText(cause) }),
-    );
-  }
-
-  return {
-    field: {
-      value: code,
-      error,
-      editable: !isChecking,
-      onChange: (text) => setForm({ code: text }),
-    },
-    isChecking,
-    submit: () => alone(submit),
-  };
-}
 
 /** The ways out of a recovery. */
 export function useRecoveryEnd() {
