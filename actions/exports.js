@@ -1,9 +1,9 @@
 import { CACHE_FOLDERS } from "../constants/cacheFolders";
-import { asUtf8 } from "../domain/formats/chunks";
 import { writeArchive } from "../domain/formats/writers/archive";
 import { writeCsv } from "../domain/formats/writers/csv";
 import { writeJson } from "../domain/formats/writers/json";
 import { unwatched } from "../domain/progress";
+import { asUtf8 } from "../domain/text";
 import { readWholeJournal } from "./wholeJournal";
 
 const asBytes = (writeText) => (records, options, write) =>

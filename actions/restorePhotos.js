@@ -3,6 +3,7 @@ import { CACHE_FOLDERS } from "../constants/cacheFolders";
 import { photoPathOf } from "../domain/photos/paths";
 import { firstBackupState, isJpeg } from "../domain/photos/picture";
 import { Refusal } from "../domain/refusal";
+import { asUtf8 } from "../domain/text";
 import { storePhotoFile } from "./photoFiles";
 
 const damaged = ({ entryDate }) => ({
@@ -47,7 +48,7 @@ const uuidSchema = z.uuid();
 /** A backup takes only UUIDs. Any other id gives the same one each time, so it is known again. */
 async function uuidFor(crypto, { id, entryDate }) {
   if (uuidSchema.safeParse(id).success) return id;
-  const hash = await crypto.sha256(new TextEncoder().encode(`${entryDate} ${id}`));
+  const hash = await crypto.sha256(asUtf8(`${entryDate} ${id}`));
   return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5");
 }
 

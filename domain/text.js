@@ -1,6 +1,8 @@
 /** In code points, so an emoji counts once. */
 export const lengthOf = (text) => [...text].length;
 
+export const asUtf8 = (text) => new TextEncoder().encode(text);
+
 /** A name as it is stored: one line, trimmed, in one Unicode spelling. */
 export const tidyName = (name) =>
   name

@@ -1,12 +1,10 @@
 import { MS_PER_DAY } from "./days";
-
-const formatters = new Map();
+import { remembering } from "./remembering";
 
 /** What a calendar and a clock show in that time zone at that instant: `{ date, time }`. */
 export function wallClockAt(instant, timeZone) {
-  if (!formatters.has(timeZone)) formatters.set(timeZone, formatterFor(timeZone));
   // Read from the text, "03/31/2025, 18:05", since not every Hermes has `formatToParts`.
-  const [month, day, year, hour, minute] = formatters.get(timeZone).format(instant).match(/\d+/g);
+  const [month, day, year, hour, minute] = formatterFor(timeZone).format(instant).match(/\d+/g);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
@@ -27,13 +25,15 @@ export function instantAt(wallClock, timeZone) {
 
 const asIfUtc = ({ date, time }) => Date.parse(`${date}T${time}:00Z`);
 
-const formatterFor = (timeZone) =>
-  new Intl.DateTimeFormat("en-US", {
-    timeZone,
-    year: "numeric",
-    month: "2-digit",
-    day: "2-digit",
-    hour: "2-digit",
-    minute: "2-digit",
-    hourCycle: "h23",
-  });
+const formatterFor = remembering(
+  (timeZone) =>
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+      hour: "2-digit",
+      minute: "2-digit",
+      hourCycle: "h23",
+    }),
+);

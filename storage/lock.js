@@ -1,11 +1,12 @@
 // The lock keeps three things: the PIN's hash among the secrets, the count of wrong tries beside
 // the settings, and a note in the database, so that a journal moved to a new phone opens locked.
 import { SECRET_NAMES } from "../constants/secretNames";
+import { asUtf8 } from "../domain/text";
 
 const TRIES_KEY = "dayhue.pinTries";
 const SALT_BYTES = 16;
 
-const hashOf = (crypto, salt, pin) => crypto.sha256(new TextEncoder().encode(salt + pin));
+const hashOf = (crypto, salt, pin) => crypto.sha256(asUtf8(salt + pin));
 
 export async function storePin({ secrets, crypto }, pin) {
   const salt = crypto.randomHex(SALT_BYTES);

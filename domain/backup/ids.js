@@ -1,3 +1,5 @@
+import { asUtf8 } from "../text";
+
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** The first 32 digits, grouped as a UUID is. */
@@ -6,4 +8,4 @@ export const uuidOfHex = (hex) =>
 
 /** A backup knows photos by UUID. One that came from a file with another kind of id gets its hash. */
 export const copyIdOf = async (photoId, sha256) =>
-  UUID.test(photoId) ? photoId : uuidOfHex(await sha256(new TextEncoder().encode(photoId)));
+  UUID.test(photoId) ? photoId : uuidOfHex(await sha256(asUtf8(photoId)));

@@ -7,8 +7,6 @@ const OPENING_LENGTH = 8192;
 
 export const READING = "Reading the file";
 
-export const asUtf8 = (text) => new TextEncoder().encode(text);
-
 export const textOfFile = (file, report) =>
   textFrom(async (take) => {
     for (let done = 0; done < file.size; done += CHUNK) {

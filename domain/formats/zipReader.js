@@ -1,6 +1,7 @@
 // This build of zip.js is plain JavaScript, since a phone has neither WebAssembly nor workers.
 // Its version is pinned: later ones hold an `import()` that Hermes will not compile.
 import { Reader, ZipReader } from "@zip.js/zip.js/index-native.js";
+import { totalOf } from "../lists";
 import { Cancelled, unwatched } from "../progress";
 import { Refusal } from "../refusal";
 import { READING, textFrom } from "./chunks";
@@ -18,7 +19,7 @@ export const isZip = async (file) =>
 /** A zip's members as `{ name, size, text(opening), bytes() }`, each read only when asked for. */
 export async function openZip(file, report) {
   const entries = await entriesOf(file, report).catch(refuse);
-  const unpacked = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  const unpacked = totalOf(entries.map((entry) => entry.uncompressedSize));
   if (unpacked > file.size + MOST_GROWTH) throw new Refusal(UNREADABLE.zipTooLarge);
   return entries.map((entry) => memberOf(entry, report));
 }

@@ -1,5 +1,6 @@
 // Matches are found in folded text, which need not be as long as the note: "ß" folds to "ss", and
 // a loose accent to nothing. So a place in one is found in the other letter by letter.
+import { remembering } from "../remembering";
 import { foldForSearch } from "../text";
 
 const LEAD = 28;
@@ -62,5 +63,4 @@ function matchedPlacesOf(folded, words) {
   return matched;
 }
 
-const foldedLengths = {};
-const foldedLengthOf = (letter) => (foldedLengths[letter] ??= foldForSearch(letter).length);
+const foldedLengthOf = remembering((letter) => foldForSearch(letter).length);

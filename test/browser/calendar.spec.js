@@ -2,7 +2,6 @@ import { shiftDate } from "../../domain/days";
 import { aCheckIn, aHabit, aPhoto, anEntry, anEvent } from "../records";
 import { expect, test } from "./fixtures";
 
-const buttonLike = (page, name) => page.getByRole("button", { name });
 const walk = aHabit("Walk", { startDate: "2027-01-10" });
 const sunday = {
   habits: [walk],
@@ -23,7 +22,7 @@ test("every view brings a day's rating, photo, event and Dailies together", asyn
 
   await app.tab("Timeline").click();
   await expect(
-    buttonLike(page, /^Sunday, January 10 1 of 1 Dailies 8 of 10.*First snow Soup Market/),
+    app.button(/^Sunday, January 10 1 of 1 Dailies 8 of 10.*First snow Soup Market/),
   ).toBeVisible();
 
   await app.tab("Year").click();
@@ -45,7 +44,7 @@ for (const [weekStart, stepsBack, week] of [
   }) => {
     await app.start({ records: { ...sunday, settings: { weekStart } }, path: "/calendar" });
     const rowOf = async (day) => (await day.boundingBox()).y;
-    const neighbour = buttonLike(page, weekStart === 1 ? /January 4,/ : /January 16,/);
+    const neighbour = app.button(weekStart === 1 ? /January 4,/ : /January 16,/);
     expect(await rowOf(app.button(SUNDAY))).toBe(await rowOf(neighbour));
 
     await app.tab("Week").click();
@@ -61,7 +60,7 @@ test("a swipe turns the month, the views keep the place, and one tap returns", a
   page,
 }) => {
   await app.start({ records: {}, path: "/calendar" });
-  const { x, y } = await buttonLike(page, /January 12, today/).boundingBox();
+  const { x, y } = await app.button(/January 12, today/).boundingBox();
   await page.mouse.move(x + 20, y + 20);
   await page.mouse.down();
   await page.mouse.move(x + 200, y + 20, { steps: 8 });
@@ -96,18 +95,18 @@ test("the timeline reads on to the first day, and the month follows it there", a
   await app.tab("Month").click();
   await app.button("Next month").click();
   await app.tab("Timeline").click();
-  await expect(buttonLike(page, /^Sat, Oct 31, 2026.*Page 61/)).toBeInViewport();
+  await expect(app.button(/^Sat, Oct 31, 2026.*Page 61/)).toBeInViewport();
 });
 
-test("a day rated while the timeline is open comes into view at its top", async ({ app, page }) => {
+test("a day rated while the timeline is open comes into view at its top", async ({ app }) => {
   const entries = Array.from({ length: 20 }, (_, index) =>
     anEntry(shiftDate("2027-01-11", -index), { rating: 5 }),
   );
   await app.start({ records: { entries }, path: "/calendar" });
   await app.tab("Timeline").click();
-  await expect(buttonLike(page, /^Monday, January 11 5 of 10/)).toBeVisible();
+  await expect(app.button(/^Monday, January 11 5 of 10/)).toBeVisible();
   await app.tab("Today").click();
   await app.rating(9).click();
   await app.tab("Calendar").click();
-  await expect(buttonLike(page, /^Tuesday, January 12 9 of 10/)).toBeInViewport({ ratio: 1 });
+  await expect(app.button(/^Tuesday, January 12 9 of 10/)).toBeInViewport({ ratio: 1 });
 });

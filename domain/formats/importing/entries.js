@@ -4,11 +4,11 @@ import { accentAt } from "../../../constants/accents";
 import { addUnder, ascending } from "../../lists";
 import { escapeText } from "../../notes/text";
 import { eachRecord } from "../../progress";
+import { remembering } from "../../remembering";
 import { LONGEST_TAG_NAME } from "../../tags/schema";
 import { foldCase, tidyName } from "../../text";
 import { createMoodTally, ratedBy } from "./moods";
 import { createNameFitter, idFromName } from "./names";
-import { remembering } from "./remembering";
 
 /** `listedTags` names all the tags that the other app keeps, used or not. */
 export async function entriesOf({ moments, listedTags = [] }, { report, findings }) {

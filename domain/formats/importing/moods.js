@@ -1,9 +1,9 @@
 // Another app's mood is `{ name, rating }`. Its rating is null while its level is not known.
 import { totalOf } from "../../lists";
 import { eachRecord } from "../../progress";
+import { remembering } from "../../remembering";
 import { counted, firstFew, shortened, tidyName } from "../../text";
 import { asKeyword } from "./loose";
-import { remembering } from "./remembering";
 
 /** What the steps of a scale become, worst first. */
 export const FIVE_STEPS = [2, 4, 6, 8, 10];

@@ -1,5 +1,5 @@
 import { Uint8ArrayReader, ZipWriter } from "@zip.js/zip.js/index-native.js";
-import { asUtf8 } from "../chunks";
+import { asUtf8 } from "../../text";
 import { ARCHIVED_JSON } from "../exportSchema";
 import { writeJson } from "./json";
 import { writeMarkdown } from "./markdown";
