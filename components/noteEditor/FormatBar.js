@@ -1,11 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { FORMATS } from "./formats";
 import { ToggleButton } from "../ui";
+import { FORMATS } from "./formats";
+import { pageCall } from "./pageScript";
 
 /** The formats, with those at the caret lit. Children are further buttons. */
 export function FormatBar({ editorRef, active, style, children }) {
   function apply(toggle) {
     if (!editorRef.current) return;
+    editorRef.current.command(pageCall("findCaret"));
     editorRef.current.focusContentEditor();
     toggle(editorRef.current);
   }

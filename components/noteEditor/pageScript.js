@@ -13,6 +13,7 @@ export const PAGE_SCRIPT = `
   const sheet = document.head.appendChild(document.createElement("style"));
   const app = window.ReactNativeWebView || window.parent;
   const tell = (type, data) => app.postMessage(JSON.stringify({ type, data }));
+  let isCaretLost = false;
 
   content.setAttribute("role", "textbox");
   content.setAttribute("aria-label", "Note");
@@ -77,8 +78,20 @@ export const PAGE_SCRIPT = `
     getSelection().collapse(texts.currentNode, letters);
   }
 
+  // New text from the app takes away the line that the caret was on. pell remembers that line, and
+  // throws if it has no parent.
+  function noticeReplacement(changes) {
+    if (document.activeElement === content) return;
+    isCaretLost = true;
+    for (const { removedNodes } of changes) {
+      for (const line of removedNodes) if (!line.parentNode) new DocumentFragment().append(line);
+    }
+  }
+
   keepOneLine();
   new MutationObserver(keepOneLine).observe(content, { childList: true, subtree: true });
+  new MutationObserver(noticeReplacement).observe(content, { childList: true });
+  content.addEventListener("focus", () => (isCaretLost = false));
   content.addEventListener("input", () => tell("typed", content.innerHTML));
   content.addEventListener("beforeinput", (event) => refuseIfTooLong(event, event.data || ""));
   document.addEventListener("paste", pasteLines, true);
@@ -103,6 +116,11 @@ export const PAGE_SCRIPT = `
       while (last.lastChild && last.lastChild.nodeName !== "BR") last = last.lastChild;
       getSelection().collapse(last, last.length || last.childNodes.length);
       content.scrollTop = content.scrollHeight;
+    },
+    findCaret() {
+      if (!isCaretLost) return;
+      content.focus();
+      note.moveToEnd();
     },
   };
 `;

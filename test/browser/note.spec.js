@@ -151,3 +151,25 @@ test("a composed first word arrives once, and formats leave the caret in place",
   await expect.poll(() => notes(app)).toEqual(draft("日本0123"));
   await expect(app.note().locator("h2, li")).toHaveCount(0);
 });
+
+test("a note left on an empty line can be formatted after a spell in full screen", async ({
+  app,
+  page,
+}) => {
+  await app.start({ records: {} });
+  await app.button("Write").click();
+  await app.note().click();
+  await page.clock.runFor(100);
+  await expand(app);
+  await page.keyboard.type("Rain");
+  await app.button("Done").click();
+  await expect(app.button("Save")).toBeEnabled();
+  await expect(app.note()).toHaveText("Rain");
+
+  await app.button("Bold").click();
+  await expect(app.note()).toBeFocused();
+  await page.clock.runFor(100);
+  await page.keyboard.type("bow");
+  await expect(app.note()).toHaveText("Rainbow");
+  await expect(app.note().locator("b")).toHaveText("bow");
+});
