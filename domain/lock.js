@@ -2,7 +2,7 @@ import { Refusal } from "./refusal";
 
 export const PIN_LENGTH = 4;
 export const MOST_TRIES = 5;
-export const BLOCK_MS = 30_000;
+const BLOCK_MS = 30_000;
 export const PICKER_GRACE_SEC = 300;
 
 export const TOO_MANY_TRIES = "Too many wrong tries.";

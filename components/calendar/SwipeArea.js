@@ -29,9 +29,7 @@ export function SwipeArea({ onStep, style, children }) {
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View style={[styles.column, style, following]}>
-        {children}
-      </Animated.View>
+      <Animated.View style={[styles.column, style, following]}>{children}</Animated.View>
     </GestureDetector>
   );
 }

@@ -4,7 +4,7 @@ import { Refusal } from "../refusal";
 
 export const SKIPPED = -1;
 
-export const markOf = ({ count, skipped }) => (skipped ? SKIPPED : count);
+const markOf = ({ count, skipped }) => (skipped ? SKIPPED : count);
 
 export const markOn = (log, day) => log.get(day) ?? 0;
 
