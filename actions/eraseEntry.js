@@ -1,3 +1,4 @@
+import { CACHE_FOLDERS } from "../constants/cacheFolders";
 import { requireDate } from "../domain/entries/entry";
 import { rangeOfDate } from "../domain/periods";
 import { deleteEntry, readEntry } from "../storage/entries";
@@ -24,4 +25,7 @@ export async function eraseEntry(journal, date) {
     throw error;
   }
   await discardPhotoFiles(journal, photos);
+  // The last export's file would still hold the entry. One that will not go is cleared at start.
+  const { files } = journal.ports;
+  await files.remove(files.cacheUri(CACHE_FOLDERS.exports)).catch(() => {});
 }

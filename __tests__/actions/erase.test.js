@@ -132,6 +132,7 @@ test("no byte of one deleted entry stays, nor of its earlier wordings", async ()
     await storeNote(journal, DATE);
   }
   expect(filesHolding(journal.ports, SECRET)).toEqual(["dayhue.db"]);
+  await writeExport(journal, "json");
 
   await eraseEntry(journal, DATE);
   expect(filesHolding(journal.ports, SECRET)).toEqual([]);
