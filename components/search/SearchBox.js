@@ -1,11 +1,13 @@
 import X from "lucide-react-native/icons/x";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { TARGET, radius, space } from "../../design";
 import { LONGEST_SEARCH } from "../../domain/search/filters";
 import { RoundButton, TextBox } from "../ui";
 
 export function SearchBox({ text, autoFocus, onChange }) {
+  const isCrowded = useIsCrowded();
   const box = useRef(null);
 
   function clear() {
@@ -18,7 +20,7 @@ export function SearchBox({ text, autoFocus, onChange }) {
       <TextBox
         ref={box}
         label="Search your notes"
-        placeholder="Search your notes"
+        placeholder={isCrowded ? "Search" : "Search your notes"}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus={autoFocus}

@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { themedStyles } from "../../context/appearance";
+import { themedStyles, useIsCrowded } from "../../context/appearance";
 import { motion, radius, space } from "../../design";
 import { Button } from "./Button";
 import { Overlay, OverlayTitle } from "./Overlay";
@@ -21,6 +21,7 @@ export function Sheet({ title, subtitle, tall, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const column = useColumnPadding();
+  const isCrowded = useIsCrowded();
   const sheet = useRef(null);
   const index = useSharedValue(-1);
   const fading = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
@@ -55,8 +56,8 @@ export function Sheet({ title, subtitle, tall, onClose, children }) {
           stickyHeaderIndices={[0]}
         >
           <View>
-            <View style={styles.header}>
-              <View style={styles.titles}>
+            <View style={[styles.header, isCrowded && styles.stacked]}>
+              <View style={isCrowded ? styles.titlesUnder : styles.titles}>
                 <OverlayTitle>{title}</OverlayTitle>
                 {subtitle && (
                   <Text variant="caption" tone="muted">
@@ -109,4 +110,6 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingBottom: space.xs,
   },
   titles: { flex: 1 },
+  stacked: { alignItems: "flex-end", flexDirection: "column-reverse", gap: 0 },
+  titlesUnder: { alignSelf: "stretch" },
 }));

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useIsCrowded } from "../../context/appearance";
 import { TARGET, space } from "../../design";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -6,9 +7,10 @@ import { Touchable } from "./Touchable";
 
 /** A few quiet words to press beside a heading, such as "All events" or "Open day ›". */
 export function TextButton({ title, icon, style, ...rest }) {
+  const lines = useIsCrowded() ? 3 : 1;
   return (
     <Touchable style={[styles.button, style]} {...rest}>
-      <Text variant="label" tone="second" numberOfLines={1} style={styles.title}>
+      <Text variant="label" tone="second" numberOfLines={lines} style={styles.title}>
         {title}
       </Text>
       {icon && <Icon glyph={icon} size={16} tone="second" />}

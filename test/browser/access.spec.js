@@ -15,6 +15,10 @@ const OPENERS = {
   "/settings": [/^Week starts on/, /^Daily reminder/],
 };
 
+// axe passes a drawing that has no role. Each must be spoken, or marked as an ornament.
+const SPOKEN_OR_HIDDEN = ":is([aria-label], [aria-hidden=true]):not([role=dialog])";
+const SILENT_DRAWING = `svg:not(${SPOKEN_OR_HIDDEN}, ${SPOKEN_OR_HIDDEN} *)`;
+
 async function expectNoBarrier({ app, page }, name) {
   // This answer comes after those of the screen's own reads.
   await app.query("SELECT 1");
@@ -27,6 +31,7 @@ async function expectNoBarrier({ app, page }, name) {
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect.soft(barriers, name).toEqual([]);
+  expect.soft(await page.locator(SILENT_DRAWING).count(), `silent drawings in ${name}`).toBe(0);
 }
 
 async function auditLink({ app, page }, link) {
