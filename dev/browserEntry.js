@@ -6,6 +6,7 @@ import { DevFrame } from "./panel/DevFrame";
 import { browserPorts } from "./standIns";
 import "./standIns/coveredScreens.css";
 import { dragLikeAFinger } from "./standIns/finger";
+import "./standIns/sheets.css";
 
 // As on a phone, a hidden tab is taken off the screen.
 enableScreens();
