@@ -24,7 +24,7 @@ export function RatingCard({ date }) {
         aside={
           answer && (
             <TextButton
-              title={isTight ? "" : answer}
+              title={isTight ? "Clear" : answer}
               icon={X}
               label="Clear rating"
               onPress={clear}
