@@ -1,6 +1,6 @@
 import { toDate, toDay } from "../domain/days";
 import { weekOf } from "../domain/periods";
-import { planReminders } from "../domain/reminders";
+import { planReminders } from "../domain/reminders/plan";
 import { wallClockAt } from "../domain/zones";
 import { createQueue } from "../storage/queue";
 import { readReminderGrounds } from "../storage/reminders";

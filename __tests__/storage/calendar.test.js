@@ -1,5 +1,5 @@
 import { toDate, toDay } from "../../domain/days";
-import { timelineDays } from "../../domain/timeline";
+import { timelineDays } from "../../domain/calendar/timeline";
 import { latestEntryDaysQuery } from "../../storage/calendar";
 import { openTestJournal, stored } from "../../test/journal";
 import { aPhoto, aTag, anEntry, anEvent } from "../../test/records";

@@ -7,7 +7,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import Trash from "lucide-react-native/icons/trash";
 import { usePorts } from "../../context/journal";
 import { returnedText } from "../../domain/backup/words";
-import { useBackup } from "../../hooks/useBackup";
+import { useBackup } from "../../hooks/backup/useBackup";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { recoveryTallyQuery } from "../../storage/photoRecovery";
 import { Fact, NotFoundPage, Page, PageHeader, Row, Rows, SwitchRow } from "../ui";

@@ -4,7 +4,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { tryBackupNow } from "../../actions/backup";
 import { useSetting } from "../../context/journal";
 import { OFFLINE, backedUpText, failedText } from "../../domain/backup/words";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useIsOnline } from "../../hooks/backup/useIsOnline";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePerform } from "../../hooks/usePerform";
 import { backupTallyQuery } from "../../storage/photoCopies";

@@ -1,5 +1,5 @@
 import { counted } from "../../domain/text";
-import { useBackup } from "../../hooks/useBackup";
+import { useBackup } from "../../hooks/backup/useBackup";
 import { Button, Card, Heading, Text } from "../ui";
 import { RecoveryCodeDialog } from "./RecoveryCodeDialog";
 

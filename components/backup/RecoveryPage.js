@@ -1,6 +1,6 @@
 import { usePorts } from "../../context/journal";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useRecoveryForm } from "../../hooks/useRecoveryForm";
+import { useRecoveryForm } from "../../hooks/backup/useRecoveryForm";
 import { recoveryTallyQuery } from "../../storage/photoRecovery";
 import { Button, NotFoundPage, Page, PageHeader, Text, TextField } from "../ui";
 import { RecoveryProgress } from "./RecoveryProgress";

@@ -1,6 +1,6 @@
 import { PROBLEM_WORDS, returnedText } from "../../domain/backup/words";
 import { counted } from "../../domain/text";
-import { useRecoveryEnd } from "../../hooks/useRecoveryEnd";
+import { useRecoveryEnd } from "../../hooks/backup/useRecoveryEnd";
 import { Button } from "../ui";
 import { OldCopiesCard } from "./OldCopiesCard";
 import { TransferCard } from "./TransferCard";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { tryBackupNow } from "../../actions/backup";
 import { space } from "../../design";
 import { OFFLINE } from "../../domain/backup/words";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useIsOnline } from "../../hooks/backup/useIsOnline";
 import { usePerform } from "../../hooks/usePerform";
 import { Button, Card, Icon, Meter, Text } from "../ui";
 

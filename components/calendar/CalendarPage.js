@@ -7,7 +7,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TARGET, space } from "../../design";
 import { openEvents } from "../../hooks/navigation";
-import { useCalendarPlace } from "../../hooks/useCalendarPlace";
+import { useCalendarPlace } from "../../hooks/calendar/useCalendarPlace";
 import { Timeline } from "../timeline";
 import { Chip, Page, PageHeader, PeriodPager, RoundButton, Segments } from "../ui";
 import { MonthView } from "./MonthView";

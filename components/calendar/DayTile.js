@@ -3,7 +3,7 @@ import { moodOf } from "../../constants/moods";
 import { themedStyles, useAppearance } from "../../context/appearance";
 import { useDateFormats } from "../../context/journal";
 import { font, radius } from "../../design";
-import { spokenMarks } from "../../domain/dayMarks";
+import { spokenMarks } from "../../domain/calendar/dayMarks";
 import { partsOf, toDate } from "../../domain/days";
 import { openDay } from "../../hooks/navigation";
 import { Text, Touchable } from "../ui";

@@ -4,7 +4,7 @@ import { useDateFormats, useToday } from "../../context/journal";
 import { toDate, toDay } from "../../domain/days";
 import { isWithin } from "../../domain/periods";
 import { openEvents, openNewEvent } from "../../hooks/navigation";
-import { useAgenda } from "../../hooks/useAgenda";
+import { useAgenda } from "../../hooks/events/useAgenda";
 import { OccurrenceRow } from "../events";
 import { Heading, IconTile, Row, Rows, TextButton } from "../ui";
 

@@ -1,6 +1,6 @@
 import { useToday } from "../../context/journal";
 import { toDay } from "../../domain/days";
-import { useDayMarks } from "../../hooks/useDayMarks";
+import { useDayMarks } from "../../hooks/calendar/useDayMarks";
 import { BelowTheFold, MonthGrid } from "../ui";
 import { DayTile } from "./DayTile";
 import { MarksLegend } from "./marks";

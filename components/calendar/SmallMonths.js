@@ -4,7 +4,7 @@ import { useDateFormats } from "../../context/journal";
 import { radius, space } from "../../design";
 import { averageText, percentText } from "../../domain/figures";
 import { counted } from "../../domain/text";
-import { useMonthSummaries } from "../../hooks/useMonthSummaries";
+import { useMonthSummaries } from "../../hooks/calendar/useMonthSummaries";
 import { Card, Text } from "../ui";
 import { DailiesBar, EventDot, MarksLegend, PhotoDot } from "./marks";
 import { MonthCells } from "./MonthCells";

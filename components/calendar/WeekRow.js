@@ -3,7 +3,7 @@ import { ratingText } from "../../constants/moods";
 import { themedStyles } from "../../context/appearance";
 import { useDateFormats, useToday } from "../../context/journal";
 import { TARGET, radius, space } from "../../design";
-import { dailiesText } from "../../domain/dayMarks";
+import { dailiesText } from "../../domain/calendar/dayMarks";
 import { toDay, weekdayOf } from "../../domain/days";
 import { dotted } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";

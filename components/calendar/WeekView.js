@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useToday } from "../../context/journal";
 import { toDate } from "../../domain/days";
 import { daysIn } from "../../domain/periods";
-import { useDayMarks } from "../../hooks/useDayMarks";
+import { useDayMarks } from "../../hooks/calendar/useDayMarks";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { dayPreviewsQuery } from "../../storage/dayPreviews";
 import { WeekRow } from "./WeekRow";

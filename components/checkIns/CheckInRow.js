@@ -7,7 +7,7 @@ import { toDay } from "../../domain/days";
 import { standingOn } from "../../domain/habits/day";
 import { habitDayText } from "../../domain/habits/words";
 import { useCalendarWords } from "../../hooks/useCalendarWords";
-import { useCheckIn } from "../../hooks/useCheckIn";
+import { useCheckIn } from "../../hooks/habits/useCheckIn";
 import { HabitLabel } from "../habits";
 import { RoundButton, Touchable } from "../ui";
 import { CheckInSheet } from "./CheckInSheet";

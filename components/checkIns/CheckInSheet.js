@@ -6,7 +6,7 @@ import { toDay } from "../../domain/days";
 import { standingOn } from "../../domain/habits/day";
 import { standingText } from "../../domain/habits/words";
 import { openHabit } from "../../hooks/navigation";
-import { useCheckIn } from "../../hooks/useCheckIn";
+import { useCheckIn } from "../../hooks/habits/useCheckIn";
 import { Counter, Row, Rows, Sheet } from "../ui";
 
 /** All that can be said about one day of a habit: its exact count, or that it was skipped. */

@@ -7,7 +7,7 @@ import { toDay } from "../../domain/days";
 import { isToTickOn } from "../../domain/habits/day";
 import { progressOn } from "../../domain/habits/tally";
 import { progressText } from "../../domain/habits/words";
-import { useHabitHistories } from "../../hooks/useHabitHistories";
+import { useHabitHistories } from "../../hooks/habits/useHabitHistories";
 import { Heading, Icon, IconTile, Row, Rows, useIsPastFirstFrame } from "../ui";
 import { CheckInRow } from "./CheckInRow";
 

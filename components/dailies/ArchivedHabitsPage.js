@@ -4,8 +4,8 @@ import { TARGET, space } from "../../design";
 import { tallyOf } from "../../domain/habits/tally";
 import { counted } from "../../domain/text";
 import { openHabit } from "../../hooks/navigation";
-import { useDailies } from "../../hooks/useDailies";
-import { useHabitShelf } from "../../hooks/useHabitShelf";
+import { useDailies } from "../../hooks/habits/useDailies";
+import { useHabitShelf } from "../../hooks/habits/useHabitShelf";
 import { HabitLabel } from "../habits";
 import { Button, EmptyNotice, Page, PageHeader, Rows, Touchable } from "../ui";
 

@@ -4,7 +4,7 @@ import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Plus from "lucide-react-native/icons/plus";
 import { RECENT_DAYS } from "../../domain/habits/tally";
-import { useDailies } from "../../hooks/useDailies";
+import { useDailies } from "../../hooks/habits/useDailies";
 import { BelowTheFold, Button, EmptyNotice, Page, PageHeader, RoundButton, Row, Rows } from "../ui";
 import { StreakCard } from "./StreakCard";
 import { StripLegend } from "./Strip";

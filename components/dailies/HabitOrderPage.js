@@ -1,6 +1,6 @@
 import { useSharedValue } from "react-native-reanimated";
 import { arrangeHabits } from "../../actions/habits";
-import { useDailies } from "../../hooks/useDailies";
+import { useDailies } from "../../hooks/habits/useDailies";
 import { usePerform } from "../../hooks/usePerform";
 import { Page, PageHeader } from "../ui";
 import { MovableHabit } from "./MovableHabit";

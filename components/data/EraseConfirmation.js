@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useEraseEverything } from "../../hooks/useEraseEverything";
+import { useEraseEverything } from "../../hooks/data/useEraseEverything";
 import { Button, TextField } from "../ui";
 
 const WORD = "DELETE";

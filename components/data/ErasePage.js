@@ -1,8 +1,8 @@
 import FileArchive from "lucide-react-native/icons/file-archive";
 import { counted } from "../../domain/text";
-import { useExport } from "../../hooks/useExport";
+import { useExport } from "../../hooks/data/useExport";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useMayHaveBackup } from "../../hooks/useMayHaveBackup";
+import { useMayHaveBackup } from "../../hooks/backup/useMayHaveBackup";
 import { recordCountsQuery } from "../../storage/records";
 import { Card, Page, PageHeader, Row, Rows, Text } from "../ui";
 import { EraseConfirmation } from "./EraseConfirmation";

@@ -4,7 +4,7 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { StyleSheet, View } from "react-native";
 import { useIsCrowded } from "../../context/appearance";
 import { space } from "../../design";
-import { useExport } from "../../hooks/useExport";
+import { useExport } from "../../hooks/data/useExport";
 import { Button, Card, IconTile, Page, PageHeader, Text } from "../ui";
 import { ProgressCard } from "./ProgressCard";
 

@@ -1,7 +1,7 @@
 import { toDay } from "../../domain/days";
 import { standingOn } from "../../domain/habits/day";
 import { countOn } from "../../domain/habits/log";
-import { useHabitHistories } from "../../hooks/useHabitHistories";
+import { useHabitHistories } from "../../hooks/habits/useHabitHistories";
 import { DayCheckIns } from "../checkIns";
 import { HabitTile } from "../habits";
 import { Heading, Row, Rows } from "../ui";

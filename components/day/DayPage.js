@@ -7,7 +7,7 @@ import { isDate } from "../../domain/days";
 import { distanceText } from "../../domain/distance";
 import { hasContent } from "../../domain/entries/entry";
 import { openEditor } from "../../hooks/navigation";
-import { useDay } from "../../hooks/useDay";
+import { useDay } from "../../hooks/entries/useDay";
 import { Button, DayPager, NotFoundPage, Page, PageHeader, RoundButton, ToggleButton } from "../ui";
 import { DayContents } from "./DayContents";
 

@@ -7,7 +7,7 @@ import { rangeOfDate } from "../../domain/periods";
 import { placeName } from "../../domain/places/place";
 import { openDay, openDays, openEditor } from "../../hooks/navigation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { usePlace } from "../../hooks/usePlace";
+import { usePlace } from "../../hooks/places/usePlace";
 import { entryQuery } from "../../storage/entries";
 import { photosQuery } from "../../storage/photos";
 import { PhotoThumbnail } from "../photos";

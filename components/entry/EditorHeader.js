@@ -1,6 +1,6 @@
 import { useDateFormats, useToday } from "../../context/journal";
 import { hasContent } from "../../domain/entries/entry";
-import { useTypedNote } from "../../hooks/useTypedNote";
+import { useTypedNote } from "../../hooks/notes/useTypedNote";
 import { PageHeader } from "../ui";
 import { UnsavedNotice } from "./UnsavedNotice";
 

@@ -1,5 +1,5 @@
 import { useClose } from "../../hooks/useClose";
-import { useEditedEntry } from "../../hooks/useEditedEntry";
+import { useEditedEntry } from "../../hooks/entries/useEditedEntry";
 import { FullScreenNote } from "../noteEditor";
 import { Button, NotFoundPage, Page } from "../ui";
 import { EditorHeader } from "./EditorHeader";

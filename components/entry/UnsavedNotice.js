@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { themedStyles } from "../../context/appearance";
 import { radius, space } from "../../design";
-import { useTypedNote } from "../../hooks/useTypedNote";
+import { useTypedNote } from "../../hooks/notes/useTypedNote";
 import { Card, Icon, Text } from "../ui";
 
 // It stays above the note, and must leave room for it.

@@ -4,7 +4,7 @@ import { timeTextOn, yearsText } from "../../domain/events/words";
 import { rangeOfDate } from "../../domain/periods";
 import { dotted } from "../../domain/text";
 import { openEvent } from "../../hooks/navigation";
-import { useOccurrences } from "../../hooks/useOccurrences";
+import { useOccurrences } from "../../hooks/events/useOccurrences";
 import { Row, Rows } from "../ui";
 import { CATEGORY_LOOKS } from "./categories";
 

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useToday } from "../../context/journal";
 import { toDay } from "../../domain/days";
 import { openNewEvent } from "../../hooks/navigation";
-import { useAgenda } from "../../hooks/useAgenda";
+import { useAgenda } from "../../hooks/events/useAgenda";
 import { Button, Chip, ChipLine, EmptyNotice, Page, PageHeader, RoundButton } from "../ui";
 import { AgendaList } from "./AgendaList";
 import { CATEGORY_LOOKS } from "./categories";

@@ -4,7 +4,7 @@ import { keepEvent } from "../../actions/events";
 import { useToday } from "../../context/journal";
 import { isDate } from "../../domain/days";
 import { blankEvent } from "../../domain/events/choices";
-import { useEventEditing } from "../../hooks/useEventEditing";
+import { useEventEditing } from "../../hooks/events/useEventEditing";
 import { usePerform } from "../../hooks/usePerform";
 import { NotFoundPage } from "../ui";
 import { EventForm } from "./EventForm";

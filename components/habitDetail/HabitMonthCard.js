@@ -7,7 +7,7 @@ import { partsOf, toDate, toDay } from "../../domain/days";
 import { standingOn } from "../../domain/habits/day";
 import { standingText } from "../../domain/habits/words";
 import { ALL_TIME, monthOf } from "../../domain/periods";
-import { useCheckIn } from "../../hooks/useCheckIn";
+import { useCheckIn } from "../../hooks/habits/useCheckIn";
 import { CheckInSheet } from "../checkIns";
 import { Card, MonthGrid, PeriodPager, Text, Touchable } from "../ui";
 

@@ -4,7 +4,7 @@ import ScanFace from "lucide-react-native/icons/scan-face";
 import { View, useWindowDimensions } from "react-native";
 import { themedStyles } from "../../context/appearance";
 import { font, radius, space } from "../../design";
-import { useBiometricsName } from "../../hooks/useBiometricsName";
+import { useBiometricsName } from "../../hooks/lock/useBiometricsName";
 import { Icon, Text, Touchable } from "../ui";
 
 const SHORT_SCREEN = 720;

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
 import { useSetting } from "../../context/journal";
-import { useBiometricsName } from "../../hooks/useBiometricsName";
+import { useBiometricsName } from "../../hooks/lock/useBiometricsName";
 import { Row, Rows, SwitchRow } from "../ui";
 
 export function LockRows() {

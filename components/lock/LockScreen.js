@@ -4,7 +4,7 @@ import { useJournal } from "../../context/journal";
 import { useLock } from "../../context/lock";
 import { useBackButton } from "../../hooks/useBackButton";
 import { usePerform } from "../../hooks/usePerform";
-import { useSecondsBlocked } from "../../hooks/useSecondsBlocked";
+import { useSecondsBlocked } from "../../hooks/lock/useSecondsBlocked";
 import { Button, Page } from "../ui";
 import { BiometricsKey } from "./Keypad";
 import { PinPad } from "./PinPad";

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { space } from "../../design";
 import { TOO_MANY_TRIES } from "../../domain/lock";
 import { counted } from "../../domain/text";
-import { usePinEntry } from "../../hooks/usePinEntry";
+import { usePinEntry } from "../../hooks/lock/usePinEntry";
 import { Mark, Text } from "../ui";
 import { Keypad } from "./Keypad";
 import { PinDots } from "./PinDots";

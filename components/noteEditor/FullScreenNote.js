@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppearance, usePageWidths } from "../../context/appearance";
 import { radius, space } from "../../design";
-import { useNoteTools } from "../../hooks/useNoteTools";
+import { useNoteTools } from "../../hooks/notes/useNoteTools";
 import { PromptButton } from "../prompts";
 import { Card } from "../ui";
 import { FormatBar } from "./FormatBar";

@@ -6,7 +6,7 @@ import { themedStyles, useAppearance } from "../../context/appearance";
 import { space } from "../../design";
 import { promptWithId } from "../../domain/notes/prompts";
 import { useKeyboardRise } from "../../hooks/useKeyboardRise";
-import { useNoteTools } from "../../hooks/useNoteTools";
+import { useNoteTools } from "../../hooks/notes/useNoteTools";
 import { PromptButton } from "../prompts";
 import { Card, RoundButton } from "../ui";
 import { FormatBar } from "./FormatBar";

@@ -9,7 +9,7 @@ import { warn } from "../../context/toasts";
 import { FONT_FILES, font } from "../../design";
 import { NOTE_TOO_LONG } from "../../domain/notes/limits";
 import { sanitizeNote } from "../../domain/notes/sanitize";
-import { useNoteText } from "../../hooks/useNoteText";
+import { useNoteText } from "../../hooks/notes/useNoteText";
 import { PAGE_SCRIPT, pageCall } from "./pageScript";
 import { LEAST_HEIGHT, pageStyle } from "./pageStyle";
 

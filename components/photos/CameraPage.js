@@ -5,8 +5,8 @@ import ZapOff from "lucide-react-native/icons/zap-off";
 import { StyleSheet, View } from "react-native";
 import { useDateFormats, usePorts, useToday } from "../../context/journal";
 import { THEMES, radius, space } from "../../design";
-import { useCamera } from "../../hooks/useCamera";
-import { useEditedEntry } from "../../hooks/useEditedEntry";
+import { useCamera } from "../../hooks/photos/useCamera";
+import { useEditedEntry } from "../../hooks/entries/useEditedEntry";
 import { Button, EmptyNotice, NotFoundPage, Page, PageHeader, RoundButton, Touchable } from "../ui";
 import { Darkroom } from "./Darkroom";
 

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { themedStyles, usePageWidths } from "../../context/appearance";
 import { radius, space } from "../../design";
 import { rangeOfDate } from "../../domain/periods";
-import { useAddPhotos } from "../../hooks/useAddPhotos";
+import { useAddPhotos } from "../../hooks/photos/useAddPhotos";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { photosQuery } from "../../storage/photos";
 import { Icon, Meter, Text, TextButton, Touchable } from "../ui";

@@ -10,7 +10,7 @@ import { space } from "../../design";
 import { BACKUP_WORDS, spokenPhoto, takenText } from "../../domain/photos/words";
 import { dotted, withThousands } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
-import { usePhotoViewer } from "../../hooks/usePhotoViewer";
+import { usePhotoViewer } from "../../hooks/photos/usePhotoViewer";
 import { Button, NotFoundPage, PageHeader, RoundButton, Text } from "../ui";
 import { Darkroom } from "./Darkroom";
 import { PhotoStage } from "./PhotoStage";

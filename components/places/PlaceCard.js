@@ -1,6 +1,6 @@
 import { coordinatesText } from "../../domain/places/place";
 import { openDays } from "../../hooks/navigation";
-import { usePlace } from "../../hooks/usePlace";
+import { usePlace } from "../../hooks/places/usePlace";
 import { MapCard } from "./MapCard";
 import { PlaceRow } from "./PlaceRow";
 

@@ -1,7 +1,7 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { memo, useState } from "react";
 import { placeName } from "../../domain/places/place";
-import { usePlace } from "../../hooks/usePlace";
+import { usePlace } from "../../hooks/places/usePlace";
 import { Chip, Chips } from "../ui";
 import { PlaceSheet } from "./PlaceSheet";
 

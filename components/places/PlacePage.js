@@ -4,7 +4,7 @@ import { coordinatesText } from "../../domain/places/place";
 import { counted } from "../../domain/text";
 import { openDays } from "../../hooks/navigation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { usePlaceForm } from "../../hooks/usePlaceForm";
+import { usePlaceForm } from "../../hooks/places/usePlaceForm";
 import { useRouteRecord } from "../../hooks/useRouteRecord";
 import { placeUsesQuery } from "../../storage/locations";
 import { FormPage, NotFoundPage, Row, Rows, TextField } from "../ui";

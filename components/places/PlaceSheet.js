@@ -10,7 +10,7 @@ import { useAppearance } from "../../context/appearance";
 import { usePorts } from "../../context/journal";
 import { coordinatesText } from "../../domain/places/place";
 import { counted } from "../../domain/text";
-import { usePlacePicker } from "../../hooks/usePlacePicker";
+import { usePlacePicker } from "../../hooks/places/usePlacePicker";
 import { Icon, Row, Rows, Sheet, Text, TextField } from "../ui";
 import { MapCard } from "./MapCard";
 import { PlaceRow } from "./PlaceRow";

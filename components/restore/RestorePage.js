@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useRestore } from "../../hooks/useRestore";
+import { useRestore } from "../../hooks/data/useRestore";
 import { ProgressCard } from "../data";
 import { Button, Page, PageHeader } from "../ui";
 import { RestorePreview } from "./RestorePreview";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../design";
 import { breakdownOf } from "../../domain/stats/breakdown";
 import { openDaysIn } from "../../hooks/navigation";
-import { useSubjects } from "../../hooks/useSubjects";
+import { useSubjects } from "../../hooks/stats/useSubjects";
 import { MoodBarRow } from "../mood";
 import { Card, Heading, Segments, Text } from "../ui";
 import { ChoiceButton } from "./ChoiceButton";

@@ -6,7 +6,7 @@ import { INSIGHT_DAYS_NEEDED } from "../../domain/stats/thresholds";
 import { gapText } from "../../domain/stats/words";
 import { counted } from "../../domain/text";
 import { openDays } from "../../hooks/navigation";
-import { useInsights } from "../../hooks/useInsights";
+import { useInsights } from "../../hooks/stats/useInsights";
 import { Card, Heading, Icon, Text } from "../ui";
 import { RatedProgress } from "./RatedProgress";
 import { ShortList } from "./ShortList";

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import { memo, useDeferredValue } from "react";
 import { TREND_DAYS_NEEDED } from "../../domain/stats/thresholds";
-import { useStats } from "../../hooks/useStats";
+import { useStats } from "../../hooks/stats/useStats";
 import { Button, EmptyNotice, Page, PageHeader, Segments } from "../ui";
 import { Breakdown } from "./Breakdown";
 import { Consistency } from "./Consistency";

@@ -7,7 +7,7 @@ import { space } from "../../design";
 import { nearestIn } from "../../domain/periods";
 import { nearestRated, ratedBeside } from "../../domain/stats/trend";
 import { trendText } from "../../domain/stats/words";
-import { useTrend } from "../../hooks/useTrend";
+import { useTrend } from "../../hooks/stats/useTrend";
 import { MoodPlot } from "../charts";
 import { Card, RoundButton, Segments } from "../ui";
 import { ChoiceButton } from "./ChoiceButton";

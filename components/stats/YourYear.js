@@ -2,7 +2,7 @@ import { memo, useMemo, useState } from "react";
 import { yearText } from "../../domain/days";
 import { dayBeside, yearOf } from "../../domain/periods";
 import { tagOrHabitOf } from "../../domain/stats/subjects";
-import { useHabitHistories } from "../../hooks/useHabitHistories";
+import { useHabitHistories } from "../../hooks/habits/useHabitHistories";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { tagsQuery } from "../../storage/tags";
 import { Card, Heading, Pager } from "../ui";

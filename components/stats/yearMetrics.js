@@ -13,7 +13,7 @@ import { totalOf } from "../../domain/lists";
 import { overallMood } from "../../domain/stats/mood";
 import { counted } from "../../domain/text";
 import { openDaysIn } from "../../hooks/navigation";
-import { useHabitHistories } from "../../hooks/useHabitHistories";
+import { useHabitHistories } from "../../hooks/habits/useHabitHistories";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { ratingsQuery } from "../../storage/entries";
 import { moodDaysQuery, writtenDaysQuery } from "../../storage/moodDays";

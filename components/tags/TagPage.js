@@ -6,7 +6,7 @@ import { counted } from "../../domain/text";
 import { openDays } from "../../hooks/navigation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useRouteRecord } from "../../hooks/useRouteRecord";
-import { useTagForm } from "../../hooks/useTagForm";
+import { useTagForm } from "../../hooks/tags/useTagForm";
 import { tagUsesQuery } from "../../storage/tags";
 import { AccentField, ChoiceSheet, FormPage, NotFoundPage, Row, Rows, TextField } from "../ui";
 import { rowOfTag } from "./rowOfTag";

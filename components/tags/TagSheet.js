@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import Plus from "lucide-react-native/icons/plus";
 import { counted } from "../../domain/text";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useTagPicker } from "../../hooks/useTagPicker";
+import { useTagPicker } from "../../hooks/tags/useTagPicker";
 import { tagUsesQuery } from "../../storage/tags";
 import { Chip, Chips, Sheet, Text, TextField } from "../ui";
 

@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import { memo, useCallback } from "react";
 import { toDay } from "../../domain/days";
-import { useDayPreviews } from "../../hooks/useDayPreviews";
+import { useDayPreviews } from "../../hooks/calendar/useDayPreviews";
 import { useFirstInView } from "../../hooks/useFirstInView";
-import { useTimeline } from "../../hooks/useTimeline";
+import { useTimeline } from "../../hooks/calendar/useTimeline";
 import { Button, EmptyNotice, useColumnPadding } from "../ui";
 import { TimelineDay } from "./TimelineDay";
 

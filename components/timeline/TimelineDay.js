@@ -2,12 +2,12 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDateFormats, useToday } from "../../context/journal";
 import { space } from "../../design";
-import { dailiesText } from "../../domain/dayMarks";
+import { dailiesText } from "../../domain/calendar/dayMarks";
 import { toDay } from "../../domain/days";
 import { progressOn } from "../../domain/habits/tally";
 import { isWithin, monthOf, rangeOfDate } from "../../domain/periods";
-import { useHabitHistories } from "../../hooks/useHabitHistories";
-import { useOccurrences } from "../../hooks/useOccurrences";
+import { useHabitHistories } from "../../hooks/habits/useHabitHistories";
+import { useOccurrences } from "../../hooks/events/useOccurrences";
 import { Card, Text } from "../ui";
 import { DayCard } from "./DayCard";
 

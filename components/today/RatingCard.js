@@ -5,7 +5,7 @@ import { useWindowDimensions } from "react-native";
 import { ratingText } from "../../constants/moods";
 import { usePageWidths } from "../../context/appearance";
 import { openEditor } from "../../hooks/navigation";
-import { useDayRating } from "../../hooks/useDayRating";
+import { useDayRating } from "../../hooks/entries/useDayRating";
 import { RatingSteps } from "../mood";
 import { Button, ButtonPair, Card, Heading, TextButton } from "../ui";
 

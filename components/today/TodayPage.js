@@ -4,7 +4,7 @@ import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import { StyleSheet } from "react-native";
 import { daysAgoText } from "../../domain/distance";
-import { useShownDate } from "../../hooks/useShownDate";
+import { useShownDate } from "../../hooks/entries/useShownDate";
 import { DayCheckIns } from "../checkIns";
 import { DaySummary } from "../entry";
 import { DayEvents } from "../events";
