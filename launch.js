@@ -7,12 +7,11 @@ import { followTypedNotes } from "./actions/followTypedNotes";
 import { clearLeftoverFiles } from "./actions/leftoverFiles";
 import { openJournal } from "./actions/openJournal";
 import { followPhotoFiles } from "./actions/photoUpkeep";
+import { prepareNextSteps, withTodayRead } from "./actions/readAhead";
 import { followBackup } from "./backup/followBackup";
 import { JournalStoreContext, createJournalStore } from "./context/journal";
 import { FONT_FILES } from "./design";
 import { followReminders } from "./notifications/followReminders";
-import { entryQuery } from "./storage/entries";
-import { habitsQuery } from "./storage/habits";
 
 /** What reacts to changes for as long as the journal is open. */
 const FOLLOWERS = [
@@ -21,6 +20,7 @@ const FOLLOWERS = [
   followReminders,
   followBackup,
   followPhotoFiles,
+  prepareNextSteps,
 ];
 
 /**
@@ -47,12 +47,4 @@ export function launch(ports, Frame = Fragment) {
     );
   });
   return journalStore;
-}
-
-/** So that the first frame already holds the rating and the ticks. */
-async function withTodayRead(journal) {
-  await Promise.all(
-    [habitsQuery, entryQuery(journal.today.getState())].map(journal.queries.preload),
-  );
-  return journal;
 }

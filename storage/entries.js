@@ -12,14 +12,6 @@ export const entryQuery = (date) => ({
   read: (db) => readEntry(db, date),
 });
 
-/** A map from day number to rating, holding the range's rated days in order. */
-export const ratingsQuery = (range) => ({
-  key: `ratings ${range.from} ${range.to}`,
-  tables: ["entries"],
-  range,
-  read: (db) => readRatings(db, range),
-});
-
 export async function readEntry(db, date) {
   const row = await db.first(
     `SELECT id, date, rating, noteHtml, noteText, promptId, locationId, bookmarked, status,
@@ -50,6 +42,7 @@ const entryOf = (row) => ({
   tagIds: JSON.parse(row.tagIds),
 });
 
+/** A map from day number to rating, holding the range's rated days in order. */
 export async function readRatings(db, range) {
   const pairs = await db.json(
     `SELECT json_group_array(json_array(${dayNumberOf("date")}, rating) ORDER BY date)

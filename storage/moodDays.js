@@ -11,19 +11,6 @@ export const moodDaysQuery = (range) => ({
   read: (db) => readMoodDays(db, range),
 });
 
-/** The `first` and `last` day with an entry, and how many are `rated`, counted up to `most`. */
-export const journalReachQuery = (most) => ({
-  key: `journal reach ${most}`,
-  tables: ["entries"],
-  read: (db) =>
-    db.first(
-      `SELECT (SELECT ${dayNumberOf("min(date)")} FROM entries) AS first,
-         (SELECT ${dayNumberOf("max(date)")} FROM entries) AS last,
-         (SELECT count(*) FROM (SELECT 1 FROM entries WHERE rating IS NOT NULL LIMIT ?)) AS rated`,
-      [most],
-    ),
-});
-
 /** The set of days whose note has text. */
 export const writtenDaysQuery = (range) => ({
   key: `written days ${range.from} ${range.to}`,

@@ -4,7 +4,7 @@ import { moodLinkOf } from "../../domain/habits/moodLink";
 import { historyOf } from "../../domain/habits/states";
 import { ALL_TIME } from "../../domain/periods";
 import { filtersOf } from "../../domain/search/filters";
-import { ratingsQuery } from "../../storage/entries";
+import { readRatings } from "../../storage/entries";
 import { habitsQuery } from "../../storage/habits";
 import { searchQuery } from "../../storage/search";
 import { march } from "../../test/habits";
@@ -136,7 +136,7 @@ test("the days behind each side of a mood link give the link's own figures", asy
     events: 0,
   });
   const journal = await openTestJournal({ records });
-  const ratings = await stored(journal, ratingsQuery(ALL_TIME));
+  const ratings = await journal.database.read((db) => readRatings(db, ALL_TIME));
 
   expect.assertions(16);
   for (const logged of await stored(journal, habitsQuery)) {

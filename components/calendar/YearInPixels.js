@@ -6,8 +6,7 @@ import { toDate, yearText } from "../../domain/days";
 import { periodsIn } from "../../domain/periods";
 import { counted } from "../../domain/text";
 import { openDay } from "../../hooks/navigation";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { ratingsQuery } from "../../storage/entries";
+import { useRatings } from "../../hooks/useRatings";
 import { AxisLabel, DayCells, DayReadout } from "../charts";
 
 const NUMBERED_DAYS = [1, 5, 10, 15, 20, 25, 30];
@@ -17,7 +16,7 @@ const [LEFT, TOP, ROW] = [22, 18, 14.5];
 export function YearInPixels({ year, pointedDay, onPoint }) {
   const formats = useDateFormats();
   const { columnWidth } = usePageWidths();
-  const ratings = useLiveQuery(ratingsQuery(year));
+  const ratings = useRatings(year);
 
   const { from, to } = year;
   const months = useMemo(

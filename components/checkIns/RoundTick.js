@@ -1,9 +1,9 @@
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import SkipForward from "lucide-react-native/icons/skip-forward";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { useAppearance } from "../../context/appearance";
+import { themedStyles, useAppearance } from "../../context/appearance";
 import { TARGET, radius } from "../../design";
 import { Icon, Touchable } from "../ui";
 
@@ -12,7 +12,7 @@ const RING_LENGTH = 2 * Math.PI * RING.r;
 
 /** The check-in: an empty circle, a ring that fills toward the target, or a tick. */
 export function RoundTick({ label, standing: { look, count, target }, onPress }) {
-  const { colors } = useAppearance();
+  const styles = useStyles();
   const isDone = look === "done";
   const isSkipped = look === "skipped";
   const isCounting = target > 1 && !isDone && !isSkipped;
@@ -25,41 +25,52 @@ export function RoundTick({ label, standing: { look, count, target }, onPress })
       onPress={onPress}
       style={styles.tick}
     >
-      <Svg width={TARGET} height={TARGET} style={[StyleSheet.absoluteFill, styles.fromTheTop]}>
-        {isDone && <Circle {...RING} r={20} fill={colors.main} />}
-        {isCounting && <Circle {...RING} stroke={colors.well} />}
-        {isCounting && count > 0 && (
-          <Circle
-            {...RING}
-            stroke={colors.main}
-            strokeLinecap="round"
-            strokeDasharray={[(RING_LENGTH * count) / target, RING_LENGTH]}
-          />
-        )}
-        {!isDone && !isCounting && (
-          <Circle
-            {...RING}
-            r={19.3}
-            stroke={colors.edge}
-            strokeWidth={1.4}
-            strokeDasharray={isSkipped ? [3, 4] : undefined}
-          />
-        )}
-      </Svg>
-      {isDone && <Icon glyph={Check} tone="onMain" />}
+      {isCounting ? (
+        <CountRing share={count / target} />
+      ) : (
+        // The tick waits unseen, so that the most frequent tap in the app has nothing to mount.
+        <View style={[styles.circle, isSkipped && styles.skipped, isDone && styles.done]}>
+          <View style={!isDone && styles.unseen}>
+            <Icon glyph={Check} tone="onMain" />
+          </View>
+        </View>
+      )}
       {isCounting && <Icon glyph={Plus} size={18} />}
       {isSkipped && <Icon glyph={SkipForward} size={16} tone="muted" />}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  tick: {
-    alignItems: "center",
-    borderRadius: radius.pill,
-    height: TARGET,
-    justifyContent: "center",
-    width: TARGET,
+function CountRing({ share }) {
+  const { colors } = useAppearance();
+  return (
+    <Svg aria-hidden width={TARGET} height={TARGET} style={useStyles().ring}>
+      <Circle {...RING} stroke={colors.well} />
+      {share > 0 && (
+        <Circle
+          {...RING}
+          stroke={colors.main}
+          strokeLinecap="round"
+          strokeDasharray={[RING_LENGTH * share, RING_LENGTH]}
+        />
+      )}
+    </Svg>
+  );
+}
+
+const CENTRED = { alignItems: "center", borderRadius: radius.pill, justifyContent: "center" };
+
+const useStyles = themedStyles(({ colors }) => ({
+  tick: { ...CENTRED, height: TARGET, width: TARGET },
+  circle: {
+    ...CENTRED,
+    borderColor: colors.edge,
+    borderWidth: 1.5,
+    inset: 2,
+    position: "absolute",
   },
-  fromTheTop: { transform: [{ rotate: "-90deg" }], zIndex: -1 },
-});
+  skipped: { borderStyle: "dashed" },
+  done: { backgroundColor: colors.main, borderColor: colors.main },
+  unseen: { opacity: 0 },
+  ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+}));

@@ -2,15 +2,13 @@ import { StyleSheet, View } from "react-native";
 import { TARGET } from "../../design";
 import { moodLinkOf } from "../../domain/habits/moodLink";
 import { stillNeededText } from "../../domain/habits/words";
-import { ALL_TIME } from "../../domain/periods";
 import { openDays } from "../../hooks/navigation";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { ratingsQuery } from "../../storage/entries";
+import { useRatings } from "../../hooks/useRatings";
 import { MoodBarRow } from "../mood";
 import { Card, Heading, Text } from "../ui";
 
 export function MoodLinkCard({ history }) {
-  const ratings = useLiveQuery(ratingsQuery(ALL_TIME));
+  const ratings = useRatings();
   const link = ratings && moodLinkOf(history, ratings);
   const open = (habitSide) => () => openDays({ habitId: history.habit.id, habitSide, rated: 1 });
 

@@ -4,15 +4,14 @@ import { useDateFormats, useToday } from "../../context/journal";
 import { toDate } from "../../domain/days";
 import { daysIn } from "../../domain/periods";
 import { counted } from "../../domain/text";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePerform } from "../../hooks/usePerform";
-import { ratingsQuery } from "../../storage/entries";
+import { useRatings } from "../../hooks/useRatings";
 import { RatingSteps } from "../mood";
 import { Card, Heading, Sheet } from "../ui";
 
 /** Rates a range of days with a tap each, going back from the latest, which is best remembered. */
 export function FillInSheet({ range, onClose }) {
-  const ratings = useLiveQuery(ratingsQuery(range)) ?? new Map();
+  const ratings = useRatings(range) ?? new Map();
   const days = daysIn(range).reverse();
 
   return (

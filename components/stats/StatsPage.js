@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import ChartLine from "lucide-react-native/icons/chart-line";
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { TREND_DAYS_NEEDED } from "../../domain/stats/thresholds";
 import { useStats } from "../../hooks/stats/useStats";
 import { Button, EmptyNotice, Page, PageHeader, Segments } from "../ui";
@@ -23,9 +23,7 @@ const UNITS = [
 ];
 
 export function StatsPage() {
-  const { unit, period, ratedDays, showUnit, showPeriod } = useStats();
-  // The figure and the trend are drawn first, and the rest follows without holding up a tap.
-  const settledPeriod = useDeferredValue(period, null);
+  const { unit, period, detailedPeriod, ratedDays, showUnit, showPeriod } = useStats();
   const hasTrends = period && ratedDays >= TREND_DAYS_NEEDED;
 
   const header = (
@@ -62,7 +60,7 @@ export function StatsPage() {
             </EmptyNotice>
           )}
           <TrendCard period={period} onZoom={showPeriod} />
-          {settledPeriod && <Details period={settledPeriod} ratedDays={ratedDays} />}
+          {detailedPeriod && <Details period={detailedPeriod} ratedDays={ratedDays} />}
         </>
       )}
     </Page>

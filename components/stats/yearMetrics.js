@@ -15,7 +15,7 @@ import { counted } from "../../domain/text";
 import { openDaysIn } from "../../hooks/navigation";
 import { useHabitHistories } from "../../hooks/habits/useHabitHistories";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { ratingsQuery } from "../../storage/entries";
+import { useRatings } from "../../hooks/useRatings";
 import { moodDaysQuery, writtenDaysQuery } from "../../storage/moodDays";
 import { photoCountsQuery } from "../../storage/photos";
 import { useHabitCells } from "../habits";
@@ -36,7 +36,7 @@ const shadeOf = (color, share) =>
   share > 0 ? faded(color, share >= 1 ? 1 : 0.25 * Math.ceil(3 * share)) : null;
 
 function MoodYear({ year }) {
-  const ratings = useLiveQuery(ratingsQuery(year));
+  const ratings = useRatings(year);
   const { average, days } = overallMood(ratings ?? new Map());
   return (
     <MetricYear

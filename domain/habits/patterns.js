@@ -4,10 +4,10 @@ import { ALL_TIME, periodsIn, weekdaysFrom } from "../periods";
 import { tallyOf } from "./tally";
 
 export const tallyByWeekday = (history, weekStart) =>
-  weekdaysFrom(weekStart).map((weekday) => ({
-    weekday,
-    ...tallyOf([history], ALL_TIME, (day) => weekdayOf(day) === weekday),
-  }));
+  weekdaysFrom(weekStart).map((weekday) => {
+    const first = history.from + ((weekday - weekdayOf(history.from) + 7) % 7);
+    return { weekday, ...tallyOf([history], { from: first, to: ALL_TIME.to }, 7) };
+  });
 
 /** The twelve months that end with today's. */
 export function tallyByMonth(history, today) {

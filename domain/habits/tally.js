@@ -9,16 +9,16 @@ export const recentDaysTo = (today) => ({ from: today - RECENT_DAYS + 1, to: tod
 
 /**
  * Pools the habits' days in a range. `due` is done plus missed, so today counts once it is done:
- * 3 done and 1 missed is 75%. With no due days, `consistency` is null.
+ * 3 done and 1 missed is 75%. With no due days, `consistency` is null. A `step` of 7 takes only
+ * the weekday that the range begins on.
  */
-export function tallyOf(histories, range = ALL_TIME, includesDay) {
+export function tallyOf(histories, range = ALL_TIME, step = 1) {
   let done = 0;
   let missed = 0;
   let extra = 0;
   for (const { from, states } of histories) {
     const last = Math.min(range.to - from, states.length - 1);
-    for (let i = Math.max(range.from - from, 0); i <= last; i++) {
-      if (includesDay && !includesDay(from + i)) continue;
+    for (let i = Math.max(range.from - from, 0); i <= last; i += step) {
       if (states[i] === DONE) done++;
       else if (states[i] === MISSED) missed++;
       else if (states[i] === EXTRA) extra++;

@@ -155,11 +155,28 @@ test.describe("with a disk that fails later", () => {
     await app.tab("Calendar").click();
     await page.getByRole("button", { name: /January 12.*7 of 10/ }).waitFor();
     await app.setPhone({ disk: "unreadable" });
-    await app.tab("Year").click();
+    await app.tab("Week").click();
     await expect(page.getByRole("alert")).toContainText("This could not be shown");
 
     await app.setPhone({ disk: "ok" });
     await app.button("Try again").click();
     await expect(page.getByRole("button", { name: /January 12.*7 of 10/ })).toBeVisible();
   });
+});
+
+test("a tick redraws its own row and the total, and nothing else", async ({ app, page }) => {
+  await app.start({ records: { habits: [walk, aHabit("Read"), aHabit("Swim")] } });
+  await page.getByText("Prompt", { exact: true }).waitFor();
+  const changed = await app.checkIn("Walk").evaluateHandle((tick) => {
+    const texts = new Set();
+    const note = ({ target }) =>
+      tick.parentElement.contains(target) || texts.add(target.textContent);
+    const everything = { subtree: true, childList: true, attributes: true, characterData: true };
+    new MutationObserver((changes) => changes.forEach(note)).observe(document.body, everything);
+    return texts;
+  });
+
+  await app.checkIn("Walk").click();
+  expect(await app.query("SELECT count FROM checkIns")).toEqual([{ count: 1 }]);
+  expect(await changed.evaluate((texts) => [...texts])).toEqual(["1 of 3 done"]);
 });
