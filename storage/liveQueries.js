@@ -90,7 +90,8 @@ function createResult(database, query, forget) {
 
   function store(next) {
     stored = next;
-    publish();
+    // While a patch shows, the stored value waits for its write to settle: one redraw, not two.
+    if (patches.length === 0 || state.value === undefined) publish();
   }
 
   async function readNow(db) {
