@@ -30,8 +30,7 @@ export function Breakdown({ period }) {
   const [order, setOrder] = useState("highest");
   const subjects = useSubjects(cut, period);
   const rows =
-    subjects &&
-    breakdownOf(subjects, period.moodDays.ratings, cut === "weekdays" ? "given" : order);
+    subjects && breakdownOf(subjects, period.ratings, cut === "weekdays" ? "given" : order);
   const { missing } = CUTS.find(({ value }) => value === cut);
 
   return (

@@ -5,8 +5,8 @@ import { openDaysIn } from "../../hooks/navigation";
 import { ColumnChart } from "../charts";
 import { Card, Heading } from "../ui";
 
-export function DistributionCard({ period: { range, moodDays } }) {
-  const counts = ratingCountsOf(moodDays.ratings);
+export function DistributionCard({ period: { range, ratings } }) {
+  const counts = ratingCountsOf(ratings);
   const most = Math.max(...counts);
   const columns = MOODS.map(({ rating, color }, index) => ({
     key: rating,

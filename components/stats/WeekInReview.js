@@ -20,9 +20,9 @@ import { useDueDays } from "./useDueDays";
 
 const MOST_TAGS = 6;
 
-export function WeekInReview({ period: { range, mood, moodDays, histories } }) {
+export function WeekInReview({ period: { range, mood, ratings, moodDays, histories } }) {
   const formats = useDateFormats();
-  const best = highestDayOf(moodDays.ratings);
+  const best = highestDayOf(ratings);
   const tally = tallyOf(histories, range);
   const dueDays = useDueDays(histories, range);
   const usedTags = usedTagSubjects(useLiveQuery(tagsQuery) ?? [], moodDays).slice(0, MOST_TAGS);

@@ -30,7 +30,7 @@ export function* compareAll({ moodDays, tags, locations, histories }, calendar) 
   }
 
   const weekdayTest = createTest(ratings, { keepsWeekdays: true });
-  for (const subject of weekdaySubjects(moodDays, calendar)) {
+  for (const subject of weekdaySubjects(ratings, calendar)) {
     yield;
     const mood = moodOn(ratings, subject.days);
     if (mood.days > 0) add("weekday", subject, mood, overall, () => weekdayTest(subject.days));

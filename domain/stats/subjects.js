@@ -35,7 +35,7 @@ export function habitSubject(history, range) {
   return { kind: "habit", id, name, color, days, filters: { habitId: id, habitSide: "done" } };
 }
 
-export function weekdaySubjects({ ratings }, { formats, weekStart }) {
+export function weekdaySubjects(ratings, { formats, weekStart }) {
   const days = [[], [], [], [], [], [], []];
   ratings.forEach((_, day) => days[weekdayOf(day)].push(day));
   return weekdaysFrom(weekStart).map((weekday) => ({

@@ -255,3 +255,30 @@ test("insights put clear patterns first, open their days, and follow a new ratin
   await app.tab("Stats").click();
   await expect(page.getByText(`From all ${count + 1} days`)).toBeVisible();
 });
+
+test("an empty week that was left open shows its first rating, and loses it again", async ({
+  app,
+  page,
+}) => {
+  const entries = ["04", "05", "06"].map((day) => anEntry(`2027-01-${day}`, { rating: 5 }));
+  await app.start({ records: { entries }, path: "/stats" });
+  await app.tab("Week").click();
+  await expect(page.getByText("Averages appear once a day")).toBeVisible();
+
+  await app.tab("Today").click();
+  await app.rating(9).click();
+  // While the database is busy, Stats has the new rating but not yet the rest of the week.
+  await app.query("SELECT 1");
+  const busy = app.query(
+    "WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n LIMIT 3e6) SELECT max(i) FROM n",
+  );
+  await app.tab("Stats").click();
+  await busy;
+  await expect(page.getByRole("button", { name: /^Best day/ })).toContainText("9 of 10");
+  await expect(app.button("Rated 9: 1 day")).toBeVisible();
+
+  await app.tab("Today").click();
+  await app.button("Clear rating").click();
+  await app.tab("Stats").click();
+  await expect(page.getByText("Averages appear once a day")).toBeVisible();
+});

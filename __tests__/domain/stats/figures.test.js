@@ -103,7 +103,7 @@ test.each([1, 2, 3, 4])(
           ({ date }) => completed.filter((one) => one.date === date).map(({ habitId }) => habitId),
         ],
         [
-          weekdaySubjects(moodDays, { formats: journal.formats, weekStart }),
+          weekdaySubjects(moodDays.ratings, { formats: journal.formats, weekStart }),
           ({ date }) => [dayjs(date).day()],
         ],
       ];
