@@ -60,6 +60,7 @@ export function StatsPage() {
             </EmptyNotice>
           )}
           <TrendCard period={period} onZoom={showPeriod} />
+          {period.mood.days > 0 && <DistributionCard period={period} />}
           {detailedPeriod && <Details period={detailedPeriod} ratedDays={ratedDays} />}
         </>
       )}
@@ -72,7 +73,6 @@ const Details = memo(function Details({ period, ratedDays }) {
   return (
     <>
       {mood.days > 0 && unit === "week" && <WeekInReview period={period} />}
-      {mood.days > 0 && <DistributionCard period={period} />}
       <Breakdown period={period} />
       <Insights ratedDays={ratedDays} />
       <Consistency period={period} />
