@@ -7,6 +7,9 @@ import { parseJson } from "./parseJson";
 import { READERS } from "./readers";
 import { isZip, openZip } from "./zipReader";
 
+// An object, or a list of them. A bracket before words is a table's title, such as "[2025]".
+const JSON_OPENING = /^\s*(\{|\[\s*([[\]{]|$))/;
+
 /**
  * Knows a file by its content, reads it, and checks every record. Gives `{ source, records,
  * imported, unknownMoods, leftOut, photoFileOf }`, or a Refusal that names the cause.
@@ -34,5 +37,5 @@ async function contentOf(file, report) {
 
   const text = await textOfFile(file, report);
   if (!/\S/.test(text)) throw new Refusal(UNREADABLE.empty);
-  return /^\s*[[{]/.test(text) ? { json: parseJson(text) } : { text };
+  return JSON_OPENING.test(text) ? { json: parseJson(text) } : { text };
 }

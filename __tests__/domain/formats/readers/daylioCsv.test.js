@@ -37,6 +37,7 @@ test.each([
   ["its oldest row first", Papa.unparse([rows[0], ...rows.slice(1).reverse()])],
   ["a byte-order mark and old line ends", `\ufeff${DAYLIO_CSV.replaceAll("\n", "\r")}`],
   ["a title and empty rows", `My moods,,,\n\n${DAYLIO_CSV.replaceAll("\n", "\n,,,,,,,\n")}`],
+  ["a title in brackets", `[2025] My moods\n${DAYLIO_CSV}`],
   ["other letter case", DAYLIO_CSV.replace("full_date", "Full Date").replace("rad", "RAD")],
   ["seconds in its times", DAYLIO_CSV.replace(/ ([ap])m/g, ":00\u202f$1.m.")],
   ["the header of 2018", withDates("2025").replace("full_date", "year")],
